@@ -1,0 +1,87 @@
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { DEFAULT_BASE_PORT, getPorts } from '../ports.js';
+import { PROJECT_ID } from '../project.js';
+import { addCleanup } from './command.js';
+import { ROOT_DIRECTORY } from './environment.js';
+import { assertEmulatorPrerequisites } from './prerequisites.js';
+import { assertPortsFree, startServerProcess } from './processes.js';
+
+const CONFIG_FILE = 'firebase.dev.json';
+const CLIENT_EMULATORS = ['auth', 'firestore', 'functions'];
+const INTERNAL_EMULATORS = ['hub', 'logging', 'eventarc', 'tasks'];
+
+// The CLI prefixes the functions' own output with ">", and its warnings with "⚠" or "⬢".
+const SERVER_OUTPUT_PATTERN = /^(>|[⚠⬢]\s+(functions|firestore)|Error)/;
+const REQUEST_LOG_PATTERN =
+  /Callable request verification passed|Debugger (listening|ending)|For help, see/;
+
+/** Returns the config file for `basePort`, generating one unless the committed file fits. */
+async function prepareConfigFile(basePort, isLan) {
+  if (basePort === DEFAULT_BASE_PORT && !isLan) return CONFIG_FILE;
+
+  const ports = getPorts(basePort);
+  const config = JSON.parse(await readFile(path.join(ROOT_DIRECTORY, CONFIG_FILE), 'utf8'));
+  for (const name of [...CLIENT_EMULATORS, ...INTERNAL_EMULATORS]) {
+    config.emulators[name].port = ports[name];
+  }
+  config.emulators.firestore.websocketPort = ports.firestoreWebsocket;
+  if (isLan) {
+    for (const name of CLIENT_EMULATORS) config.emulators[name].host = '0.0.0.0';
+  }
+
+  // The CLI resolves paths against the config's directory, so the file must be in the root.
+  const configPath = path.join(ROOT_DIRECTORY, `firebase.dev.${basePort}.json`);
+  await writeFile(configPath, JSON.stringify(config, null, 2));
+  addCleanup(() => rm(configPath, { force: true }));
+  return configPath;
+}
+
+function printServerOutput(line) {
+  if (SERVER_OUTPUT_PATTERN.test(line) && !REQUEST_LOG_PATTERN.test(line)) {
+    console.log(`[server] ${line.replace(/^>\s{1,2}/, '')}`);
+  }
+}
+
+/**
+ * Starts the Auth and Firestore emulators, and stops them when the command exits.
+ *
+ * @param {object} options
+ * @param {number} options.basePort
+ * @param {boolean} [options.withFunctions] Also runs dev/server in the Functions emulator.
+ * @param {string} [options.dataDirectory] Existing directory, imported now and exported on exit.
+ * @param {boolean} [options.isLan] Listens on every interface instead of loopback.
+ * @param {object} [options.env] Additional environment variables for dev/server.
+ */
+export async function startEmulators({ basePort, withFunctions, dataDirectory, isLan, env }) {
+  assertEmulatorPrerequisites();
+  const ports = getPorts(basePort);
+  const names = withFunctions ? CLIENT_EMULATORS : ['auth', 'firestore'];
+  await assertPortsFree([...names, 'hub'].map((name) => ports[name]));
+
+  const args = ['emulators:start', '--project', PROJECT_ID, '--only', names.join(',')];
+  args.push('--config', await prepareConfigFile(basePort, isLan));
+  // Inspect mode runs all functions in one process instead of one process per function.
+  if (withFunctions) args.push('--inspect-functions', String(ports.inspector));
+  if (dataDirectory) args.push('--import', dataDirectory, '--export-on-exit');
+
+  // The hub's locator file is named after the project, so each set needs its own TMPDIR.
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'fyeka-'));
+  addCleanup(() => rm(temporaryDirectory, { recursive: true, force: true }));
+
+  await startServerProcess({
+    name: 'The Firebase CLI',
+    file: 'firebase',
+    args,
+    env: {
+      TMPDIR: temporaryDirectory,
+      NO_UPDATE_NOTIFIER: '1',
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      FYEKA_BASE_PORT: String(basePort),
+      ...env,
+    },
+    readyPattern: /All emulators ready/,
+    onLine: printServerOutput,
+  });
+}

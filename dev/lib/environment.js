@@ -1,0 +1,35 @@
+import { fileURLToPath } from 'node:url';
+import { getPorts } from '../ports.js';
+import { LOOPBACK_HOST } from '../project.js';
+
+// Without this, Google's libraries probe the cloud metadata address for credentials.
+process.env.METADATA_SERVER_DETECTION = 'none';
+
+export const ROOT_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Differs from the dev shop's base port, so that `npm test` can run beside `npm run dev`. */
+export const TEST_BASE_PORT = 8500;
+
+/** An expected failure of a command, which is printed without a stack trace. */
+export class CommandError extends Error {}
+
+/** Returns FYEKA_BASE_PORT, or `defaultPort` when the variable is not set. */
+export function getBasePort(defaultPort) {
+  const value = process.env.FYEKA_BASE_PORT;
+  if (!value) return defaultPort;
+  const port = Number(value);
+  if (!Number.isInteger(port) || port < 1024 || port > 65000) {
+    throw new CommandError(
+      `FYEKA_BASE_PORT must be an integer from 1024 to 65000, not "${value}".`,
+    );
+  }
+  return port;
+}
+
+/** Points the Firebase SDKs of this process and its children at the emulators on `basePort`. */
+export function setEmulatorVariables(basePort) {
+  const ports = getPorts(basePort);
+  process.env.FYEKA_BASE_PORT = String(basePort);
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
+  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
+}
