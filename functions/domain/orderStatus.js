@@ -1,0 +1,30 @@
+const PARCEL_TRANSITIONS = {
+  placed: ['confirmed', 'cancelled'],
+  confirmed: ['shipped', 'cancelled'],
+  // A shipped parcel is cancelled only as lost or refused.
+  shipped: ['delivered', 'cancelled'],
+  delivered: ['returned'],
+  cancelled: [],
+  returned: [],
+};
+
+const STATUS_PRECEDENCE = ['placed', 'confirmed', 'shipped', 'delivered', 'returned', 'cancelled'];
+
+export function canTransitionParcel(parcel, nextStatus) {
+  return PARCEL_TRANSITIONS[parcel.status].includes(nextStatus);
+}
+
+/** Returns the status of the least advanced parcel that is still live. */
+export function getOrderStatus(parcels) {
+  return STATUS_PRECEDENCE.find((status) => parcels.some((parcel) => parcel.status === status));
+}
+
+export function isUnshipped(parcel) {
+  return parcel.status === 'placed' || parcel.status === 'confirmed';
+}
+
+/** The buyer can cancel an order until one of its parcels ships. */
+export function canCancelOrder(parcels) {
+  const liveParcels = parcels.filter((parcel) => parcel.status !== 'cancelled');
+  return liveParcels.length > 0 && liveParcels.every(isUnshipped);
+}

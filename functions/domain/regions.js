@@ -1,0 +1,37 @@
+// Sources: tz-geo-data 2.1.0 (Matayo Ayo, ISC) and tanzaniageodata 1.1.0 (Kijacode, MIT), with
+// corrected spelling. Not checked against an official list, so forms also accept a typed district.
+export const DISTRICTS_BY_REGION = {
+  Arusha: ['Arumeru', 'Arusha', 'Karatu', 'Longido', 'Monduli', 'Ngorongoro'],
+  'Dar es Salaam': ['Ilala', 'Kigamboni', 'Kinondoni', 'Temeke', 'Ubungo'],
+  Dodoma: ['Bahi', 'Chamwino', 'Chemba', 'Dodoma', 'Kondoa', 'Kongwa', 'Mpwapwa'],
+  Geita: ['Bukombe', 'Chato', 'Geita', 'Mbogwe', "Nyang'hwale"],
+  Iringa: ['Iringa', 'Kilolo', 'Mufindi'],
+  Kagera: ['Biharamulo', 'Bukoba', 'Karagwe', 'Kyerwa', 'Missenyi', 'Muleba', 'Ngara'],
+  'Kaskazini Pemba': ['Micheweni', 'Wete'],
+  'Kaskazini Unguja': ['Kaskazini A', 'Kaskazini B'],
+  Katavi: ['Mlele', 'Mpanda', 'Tanganyika'],
+  Kigoma: ['Buhigwe', 'Kakonko', 'Kasulu', 'Kibondo', 'Kigoma', 'Uvinza'],
+  Kilimanjaro: ['Hai', 'Moshi', 'Mwanga', 'Rombo', 'Same', 'Siha'],
+  'Kusini Pemba': ['Chake Chake', 'Mkoani'],
+  'Kusini Unguja': ['Kati', 'Kusini'],
+  Lindi: ['Kilwa', 'Lindi', 'Liwale', 'Nachingwea', 'Ruangwa'],
+  Manyara: ['Babati', 'Hanang', 'Kiteto', 'Mbulu', 'Simanjiro'],
+  Mara: ['Bunda', 'Butiama', 'Musoma', 'Rorya', 'Serengeti', 'Tarime'],
+  Mbeya: ['Chunya', 'Kyela', 'Mbarali', 'Mbeya', 'Rungwe'],
+  'Mjini Magharibi': ['Magharibi A', 'Magharibi B', 'Mjini'],
+  Morogoro: ['Gairo', 'Kilombero', 'Kilosa', 'Malinyi', 'Morogoro', 'Mvomero', 'Ulanga'],
+  Mtwara: ['Masasi', 'Mtwara', 'Nanyumbu', 'Newala', 'Tandahimba'],
+  Mwanza: ['Ilemela', 'Kwimba', 'Magu', 'Misungwi', 'Nyamagana', 'Sengerema', 'Ukerewe'],
+  Njombe: ['Ludewa', 'Makete', 'Njombe', "Wanging'ombe"],
+  Pwani: ['Bagamoyo', 'Kibaha', 'Kibiti', 'Kisarawe', 'Mafia', 'Mkuranga', 'Rufiji'],
+  Rukwa: ['Kalambo', 'Nkasi', 'Sumbawanga'],
+  Ruvuma: ['Mbinga', 'Namtumbo', 'Nyasa', 'Songea', 'Tunduru'],
+  Shinyanga: ['Kahama', 'Kishapu', 'Shinyanga'],
+  Simiyu: ['Bariadi', 'Busega', 'Itilima', 'Maswa', 'Meatu'],
+  Singida: ['Ikungi', 'Iramba', 'Manyoni', 'Mkalama', 'Singida'],
+  Songwe: ['Ileje', 'Mbozi', 'Momba', 'Songwe'],
+  Tabora: ['Igunga', 'Kaliua', 'Nzega', 'Sikonge', 'Tabora', 'Urambo', 'Uyui'],
+  Tanga: ['Handeni', 'Kilindi', 'Korogwe', 'Lushoto', 'Mkinga', 'Muheza', 'Pangani', 'Tanga'],
+};
+
+export const REGIONS = Object.keys(DISTRICTS_BY_REGION);

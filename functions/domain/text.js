@@ -1,0 +1,23 @@
+// Soft hyphen, zero-width characters, direction marks and the byte-order mark.
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+
+/** Removes the invisible characters that copy and paste adds, and trims `text`. */
+export function sanitizeInput(text) {
+  return text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '').trim();
+}
+
+/** Normalizes a typed voucher, referral, slash or order code: upper case, no separators. */
+export function normalizeCode(text) {
+  return sanitizeInput(text)
+    .replace(/[\s\u2010-\u2015-]/g, '')
+    .toUpperCase();
+}
+
+/** Splits an 8-character `code` in two for reading aloud: '7KQ4M2XD' becomes '7KQ4-M2XD'. */
+export function formatCode(code) {
+  return `${code.slice(0, 4)}-${code.slice(4)}`;
+}
+
+export function getFirstName(name) {
+  return name.trim().split(/\s+/)[0];
+}
