@@ -26,10 +26,12 @@ export function getBasePort(defaultPort) {
   return port;
 }
 
-/** Points the Firebase SDKs of this process and its children at the emulators on `basePort`. */
-export function setEmulatorVariables(basePort) {
+/** Returns the environment variables that point the Firebase SDKs at the set on `basePort`. */
+export function getEmulatorVariables(basePort) {
   const ports = getPorts(basePort);
-  process.env.FYEKA_BASE_PORT = String(basePort);
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.auth}`;
-  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${ports.firestore}`;
+  return {
+    FYEKA_BASE_PORT: String(basePort),
+    FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.auth}`,
+    FIRESTORE_EMULATOR_HOST: `${LOOPBACK_HOST}:${ports.firestore}`,
+  };
 }

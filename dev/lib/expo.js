@@ -1,0 +1,56 @@
+import path from 'node:path';
+import { getPorts } from '../ports.js';
+import { CommandError, ROOT_DIRECTORY } from './environment.js';
+import { assertPortsFree, spawnProcess, startServerProcess } from './processes.js';
+
+const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/app');
+
+// Expo needs no account, download or network announcement to serve the app.
+const EXPO_ENV = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_BONJOUR: '0',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
+const PROGRESS_LINE_PATTERN = /^\s*$|[░▓]|Logs for your project/;
+
+function getWorkerArguments() {
+  const workerCount = process.env.FYEKA_MAX_WORKERS;
+  return workerCount ? ['--max-workers', workerCount] : [];
+}
+
+function printAppOutput(line) {
+  if (!PROGRESS_LINE_PATTERN.test(line)) console.log(`[app] ${line}`);
+}
+
+/** Starts Expo's dev server for dev/app, and stops it when the command exits. */
+export async function startExpo({ basePort, isLan }) {
+  const port = getPorts(basePort).app;
+  await assertPortsFree([port]);
+  await startServerProcess({
+    name: 'Expo',
+    file: 'expo',
+    args: [
+      'start',
+      isLan ? '--lan' : '--localhost',
+      '--port',
+      String(port),
+      ...getWorkerArguments(),
+    ],
+    cwd: APP_DIRECTORY,
+    env: EXPO_ENV,
+    readyPattern: /Waiting on/,
+    onLine: printAppOutput,
+  });
+}
+
+/** Writes a production-mode web build of dev/app to `outputDirectory`. */
+export async function exportWebApp(outputDirectory) {
+  const result = await spawnProcess(
+    'expo',
+    ['export', '--platform', 'web', '--output-dir', outputDirectory, ...getWorkerArguments()],
+    { cwd: APP_DIRECTORY, env: EXPO_ENV, all: true },
+  );
+  if (result.failed) throw new CommandError(`${result.all}\n\nThe web export failed.`);
+}
