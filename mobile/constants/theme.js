@@ -4,6 +4,7 @@ export const COLORS = {
   brandSoft: '#CFCAF5',
   brandTint: '#EEEDFE',
   slash: '#C2410C',
+  mark: '#FB923C',
   success: '#047857',
   waiting: '#92400E',
   transit: '#1D4ED8',
@@ -77,10 +78,11 @@ export const COMPACT_FONT_SCALE = 1.2;
 
 export const SHADOWS = {
   card: { boxShadow: '0 1px 3px rgba(17, 24, 39, 0.06)' },
+  focus: { boxShadow: `0 0 0 2px ${COLORS.brandSoft}` },
   floating: { boxShadow: '0 4px 14px rgba(17, 24, 39, 0.14)' },
 };
 
-export const SIZES = { touch: 44, field: 48, button: 52, header: 60, tabBar: 60 };
+export const SIZES = { touch: 44, field: 48, button: 52, tabBar: 60 };
 
 export const ICON_SIZES = { xs: 14, sm: 16, md: 20, lg: 24, xl: 32 };
 
@@ -88,4 +90,4 @@ export const MAX_WIDTHS = { dialog: 400, form: 560, content: 720, wide: 1200 };
 
 export const OPACITY = { pressed: 0.65, disabled: 0.4 };
 
-export const DURATIONS = { transition: 220, pulse: 700 };
+export const DURATIONS = { transition: 220, pulse: 700, toast: 4000 };

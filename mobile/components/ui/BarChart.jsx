@@ -1,0 +1,33 @@
+import { lazy, Suspense, useState } from 'react';
+import { View } from 'react-native';
+import Skeleton from './Skeleton';
+
+// The chart library and react-native-svg load only when a chart is first rendered.
+const BarChartPlot = lazy(() => import('./BarChartPlot'));
+
+/** `data` is an array of `{ label, value }` with unique labels. The last bar is highlighted. */
+export default function BarChart({ data, label, formatValue = String, height = 140 }) {
+  const [width, setWidth] = useState(0);
+  const summary = data.map((point) => `${point.label}: ${formatValue(point.value)}`).join(', ');
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}. ${summary}`}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={{ height }}
+    >
+      <Suspense fallback={<Skeleton height={height} />}>
+        {width > 0 && (
+          <BarChartPlot
+            data={data}
+            label={label}
+            formatValue={formatValue}
+            width={width}
+            height={height}
+          />
+        )}
+      </Suspense>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GRADIENTS, RADIUS, SPACE } from '../../constants/theme';
+import Container from './Container';
+
+const OVERLAP_HEIGHT = 56;
+
+/** `overlap` extends the gradient behind the top of the content that follows. */
+export default function Hero({ tone = 'brand', overlap, gap = 'md', children }) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  return (
+    <LinearGradient
+      colors={GRADIENTS[tone]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.hero, { paddingTop: insets.top }, overlap && styles.overlap]}
+    >
+      {isFocused && <StatusBar style="light" />}
+      <Container gap={gap} padding="lg">
+        {children}
+      </Container>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { borderBottomLeftRadius: RADIUS.hero, borderBottomRightRadius: RADIUS.hero },
+  overlap: { paddingBottom: OVERLAP_HEIGHT, marginBottom: -(OVERLAP_HEIGHT + SPACE.lg) },
+});

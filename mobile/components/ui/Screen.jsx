@@ -1,0 +1,85 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, MAX_WIDTHS, SPACE } from '../../constants/theme';
+import Container from './Container';
+import { ContentWidthContext } from './ContentWidthContext';
+import { useRefreshControl } from './useRefreshControl';
+
+/** `header` and `footer` are fixed. `cover` is unpadded and scrolls with `children`. */
+export default function Screen({
+  header,
+  cover,
+  footer,
+  scroll = true,
+  padded = scroll,
+  onRefresh,
+  width = 'content',
+  background = 'page',
+  scrollRef,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const refreshControl = useRefreshControl(onRefresh);
+
+  const body = (
+    <>
+      {cover}
+      <Container style={[scroll ? styles.grow : styles.fill, padded && styles.padded]}>
+        {children}
+      </Container>
+    </>
+  );
+
+  // An edge-to-edge Android window is not resized for the keyboard, so both platforms use padding.
+  // The keyboard covers the bottom inset, hence the negative offset.
+  return (
+    <ContentWidthContext value={MAX_WIDTHS[width]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottomInset}
+        style={[
+          styles.fill,
+          {
+            backgroundColor: COLORS[background],
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
+      >
+        {header}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={styles.grow}
+          >
+            {body}
+          </ScrollView>
+        ) : (
+          body
+        )}
+        <View style={[footer && styles.footer, { paddingBottom: bottomInset }]}>
+          {footer ? (
+            <Container gap="sm" style={styles.footerContent}>
+              {footer}
+            </Container>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+    </ContentWidthContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  padded: { gap: SPACE.md, padding: SPACE.lg },
+  footer: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.surface },
+  footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import Card from './Card';
+import Text from './Text';
+
+/** Belongs in a `<Row wrap gap="md" align="stretch">`. */
+export default function StatCard({ label, value, hint, color, onPress }) {
+  return (
+    <Card gap="xxs" onPress={onPress} style={styles.card}>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
+      <Text variant="figure" color={color}>
+        {value}
+      </Text>
+      {hint ? (
+        <Text variant="caption" color="secondary">
+          {hint}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: 136 },
+});
