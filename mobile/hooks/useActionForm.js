@@ -1,0 +1,64 @@
+import { useRef } from 'react';
+import { get, useForm } from 'react-hook-form';
+
+import { getErrorMessage, reportError } from '../lib/errors';
+
+/**
+ * A react-hook-form form that submits to `action`, a result of `useAction`. A problem from `check`
+ * or from the server appears under its `field`, or as a toast if the form has no such field.
+ * Other options are those of `useForm`. Every field needs a default value other than undefined.
+ *
+ * @param {object} options
+ * @param {(values: object) => object} [options.toInput] Maps field values to the action's input.
+ * @param {(input: object) => object[] | object | null} [options.check] A domain check.
+ * @param {(result: unknown, input: object) => void} [options.onSuccess]
+ */
+export function useActionForm({
+  action,
+  check,
+  toInput = (values) => values,
+  onSuccess,
+  ...formOptions
+}) {
+  const form = useForm(formOptions);
+  const isSubmitPending = useRef(false);
+
+  function showProblems(problems) {
+    const hasField = ({ field }) => Boolean(field) && get(form.getValues(), field) !== undefined;
+    // Reversed, so that a field's first problem is the one shown and the first field gets the focus.
+    for (const problem of problems.filter(hasField).reverse()) {
+      const fieldError = { type: problem.reason, message: getErrorMessage(problem) };
+      form.setError(problem.field, fieldError, { shouldFocus: true });
+    }
+    const formProblem = problems.find((problem) => !hasField(problem));
+    if (formProblem) reportError(formProblem);
+  }
+
+  async function submitValues(values) {
+    const input = toInput(values);
+    const problems = [check?.(input)].flat().filter(Boolean);
+    if (problems.length > 0) {
+      showProblems(problems);
+      return;
+    }
+    try {
+      const result = await action.runAsync(input);
+      onSuccess?.(result, input);
+    } catch (error) {
+      showProblems([error]);
+    }
+  }
+
+  async function submit() {
+    if (isSubmitPending.current) return;
+    isSubmitPending.current = true;
+    form.clearErrors();
+    try {
+      await form.handleSubmit(submitValues)();
+    } finally {
+      isSubmitPending.current = false;
+    }
+  }
+
+  return { ...form, submit, isSubmitting: form.formState.isSubmitting };
+}

@@ -1,0 +1,41 @@
+import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+
+import { ServerError } from './errors';
+import { getFirebase } from './firebase';
+import { updateDocument, watchDocument } from './firestore';
+import { i18n } from './i18n';
+import { callServer } from './server';
+
+export const requestCode = ({ contact }) =>
+  callServer('requestCode', { contact, language: i18n.language });
+
+export const verifyCode = (input) =>
+  callServer('verifyCode', { ...input, language: i18n.language });
+
+export const addPhone = (input) => callServer('addPhone', input);
+
+export const saveName = (input) => callServer('saveName', input);
+
+export const watchProfile = (uid, onData, onError) =>
+  watchDocument('profiles', uid, onData, onError);
+
+/** The rules accept only `language`, `interests` and `notifications` in `changes`. */
+export const updateProfile = (uid, changes) => updateDocument('profiles', uid, changes);
+
+export async function signInWithToken(token) {
+  try {
+    await signInWithCustomToken(getFirebase().auth, token);
+  } catch (error) {
+    const reason = error.code === 'auth/network-request-failed' ? 'offline' : 'unknown';
+    throw new ServerError({ reason }, error);
+  }
+}
+
+export const signOutUser = () => signOut(getFirebase().auth);
+
+/** Calls `onUid` with the signed-in uid, or null, at start-up and on each change. */
+export const watchUid = (onUid) =>
+  onAuthStateChanged(getFirebase().auth, (user) => onUid(user?.uid ?? null));
+
+/** Fetches a new ID token, which carries the account's current role claims. */
+export const refreshToken = async () => getFirebase().auth.currentUser?.getIdToken(true);

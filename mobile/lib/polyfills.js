@@ -1,0 +1,2 @@
+// Browsers need no polyfill. Phones load polyfills.native.js instead.
+export {};
