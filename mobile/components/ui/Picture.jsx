@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS } from '../../constants/theme';
+import { RADIUS, SPACE } from '../../constants/theme';
 import { getPastel } from './getPastel';
 import Illustration from './Illustration';
 
