@@ -1,0 +1,50 @@
+import * as logger from 'firebase-functions/logger';
+import pMap from 'p-map';
+
+const JOB_PAGE_SIZE = 100;
+
+/** Returns the data of `snapshot` with its id, or null if the document does not exist. */
+export function readSnapshot(snapshot) {
+  return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+/** Reads `paths` in one round trip. A missing document gives null at its index. */
+export async function getDocuments(db, paths) {
+  if (paths.length === 0) return [];
+  const snapshots = await db.getAll(...paths.map((path) => db.doc(path)));
+  return snapshots.map(readSnapshot);
+}
+
+export async function getDocument(db, path) {
+  return readSnapshot(await db.doc(path).get());
+}
+
+export async function listDocuments(query) {
+  return (await query.get()).docs.map(readSnapshot);
+}
+
+/**
+ * Calls `processDocument` for every result of `query`, a page at a time. A failure is logged and
+ * skipped, so one bad document cannot stop a job. The document may be stale by the time it is
+ * processed: read it again inside the transaction.
+ */
+export async function processDocuments(query, processDocument, { concurrency = 1 } = {}) {
+  const counts = { processedCount: 0, failedCount: 0 };
+  async function processSnapshot(snapshot) {
+    try {
+      await processDocument(readSnapshot(snapshot));
+      counts.processedCount += 1;
+    } catch (error) {
+      counts.failedCount += 1;
+      logger.error(`Failed to process ${snapshot.ref.path}.`, error);
+    }
+  }
+
+  let pageQuery = query.limit(JOB_PAGE_SIZE);
+  while (pageQuery) {
+    const { docs } = await pageQuery.get();
+    await pMap(docs, processSnapshot, { concurrency });
+    pageQuery = docs.length === JOB_PAGE_SIZE ? pageQuery.startAfter(docs.at(-1)) : null;
+  }
+  return counts;
+}

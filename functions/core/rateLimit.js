@@ -1,0 +1,36 @@
+import { getMinutesUntil, getStartOfDay } from '@fyeka/domain/time';
+import { computeKeyedHash } from './ids.js';
+import { createRefusal } from './refusal.js';
+
+/**
+ * @typedef {object} RateLimit
+ * @property {string} key What is counted and for whom. Only its keyed hash is stored.
+ * @property {number} limit Uses allowed per window.
+ * @property {number} windowMs A divisor of one day; windows start at midnight East Africa Time.
+ * @property {string} [reason] The refusal reason, by default 'rateLimited'.
+ */
+
+function getWindow({ now, config }, { key, windowMs }) {
+  const startAt = now - ((now - getStartOfDay(now)) % windowMs);
+  const path = `rateLimits/${computeKeyedHash(config, `${key}:${startAt}`)}`;
+  return { path, endAt: startAt + windowMs };
+}
+
+/** Refuses if the current window of `rateLimit` is full, without counting a use. */
+export async function checkRateLimit(transaction, rateLimit) {
+  const { limit, reason = 'rateLimited' } = rateLimit;
+  const { path, endAt } = getWindow(transaction.context, rateLimit);
+  const useCount = (await transaction.get(path))?.useCount ?? 0;
+  if (useCount >= limit) {
+    const minutes = getMinutesUntil(endAt, transaction.now);
+    throw createRefusal(reason, { limit, retryAt: endAt, minutes });
+  }
+  return useCount;
+}
+
+/** Counts one use of `rateLimit`, or refuses. The count rolls back with the transaction. */
+export async function consumeRateLimit(transaction, rateLimit) {
+  const useCount = await checkRateLimit(transaction, rateLimit);
+  const { path, endAt } = getWindow(transaction.context, rateLimit);
+  transaction.set(path, { useCount: useCount + 1, deleteAt: new Date(endAt) });
+}

@@ -1,0 +1,22 @@
+import { MAX_NAME_LENGTH } from './limits.js';
+import { findTextProblem } from './validation.js';
+
+export const REFERRAL_CODE_LENGTH = 6;
+
+/** Whether each topic is pushed. The inbox receives every topic but a disabled `marketing`. */
+export const DEFAULT_NOTIFICATION_SETTINGS = {
+  orders: true,
+  messages: true,
+  slash: true,
+  money: true,
+  marketing: false,
+};
+
+export function findNameProblem(name) {
+  return findTextProblem('name', name, { maxLength: MAX_NAME_LENGTH });
+}
+
+/** Tests the format of a normalized `code`, not whether an earner owns it. */
+export function isReferralCode(code) {
+  return code.length === REFERRAL_CODE_LENGTH && /^[A-Z0-9]+$/.test(code);
+}
