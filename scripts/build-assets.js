@@ -13,7 +13,7 @@ const EMOJI_CODE_POINTS = {
   electronics: '1f4f1',
   fashion: '1f457',
   'health-beauty': '1f484',
-  'kitchen-dining': '1f958',
+  'kitchen-dining': '1f372',
   baby: '1f37c',
   generic: '1f6cd-fe0f',
   address: '1f4cd',

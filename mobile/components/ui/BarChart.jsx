@@ -1,9 +1,19 @@
 import { lazy, Suspense, useState } from 'react';
 import { View } from 'react-native';
 import Skeleton from './Skeleton';
+import Text from './Text';
+
+function ChartSummary({ summary }) {
+  return (
+    <Text variant="caption" color="secondary" numberOfLines={6}>
+      {summary}
+    </Text>
+  );
+}
 
 // The chart library and react-native-svg load only when a chart is first rendered.
-const BarChartPlot = lazy(() => import('./BarChartPlot'));
+// On the web that is a request, which can fail; the values are then shown as text.
+const BarChartPlot = lazy(() => import('./BarChartPlot').catch(() => ({ default: ChartSummary })));
 
 /** `data` is an array of `{ label, value }` with unique labels. The last bar is highlighted. */
 export default function BarChart({ data, label, formatValue = String, height = 140 }) {
@@ -21,6 +31,7 @@ export default function BarChart({ data, label, formatValue = String, height = 1
         {width > 0 && (
           <BarChartPlot
             data={data}
+            summary={summary}
             label={label}
             formatValue={formatValue}
             width={width}

@@ -11,11 +11,13 @@ export default function Card({
   gap = 'sm',
   padded = true,
   footer,
+  flex,
+  grow,
   style,
   children,
   ...props
 }) {
-  const bodyStyle = [styles.body, { gap: SPACE[gap] }, padded && styles.padded];
+  const bodyStyle = [styles.grow, { gap: SPACE[gap] }, padded && styles.padded];
   return (
     <View
       style={[
@@ -23,6 +25,8 @@ export default function Card({
         tone ? { backgroundColor: TONES[tone].tint } : SHADOWS.card,
         edge && [styles.edge, { borderLeftColor: TONES[edge].ink }],
         !padded && styles.clipped,
+        flex && styles.flex,
+        grow && styles.grow,
         style,
       ]}
       {...props}
@@ -43,7 +47,8 @@ const styles = StyleSheet.create({
   card: { backgroundColor: COLORS.surface, borderRadius: RADIUS.card },
   edge: { borderLeftWidth: SPACE.xs },
   clipped: { overflow: 'hidden' },
-  body: { flexGrow: 1 },
+  flex: { flex: 1 },
+  grow: { flexGrow: 1 },
   padded: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 });

@@ -63,9 +63,7 @@ export default function Header({
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      <Container padding="sm" style={large && styles.large}>
-        {titleRow}
-      </Container>
+      <Container style={[styles.titleRow, large && styles.large]}>{titleRow}</Container>
       {children ? (
         <Container gap="sm" style={styles.accessory}>
           {children}
@@ -81,6 +79,7 @@ const styles = StyleSheet.create({
     borderBottomColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
+  titleRow: { padding: SPACE.sm },
   large: { paddingLeft: SPACE.lg },
   reversed: { flexDirection: 'column-reverse' },
   side: { minWidth: SIZES.touch, minHeight: SIZES.touch },

@@ -21,7 +21,9 @@ export default function ProgressBar({ value, max = 1, label, color = 'brand', se
     >
       {isSegmented ? (
         Array.from({ length: max }, (_, index) => (
-          <View key={index} style={[styles.segment, index < value && fill]} />
+          <View key={index} style={[styles.segment, index < value && fill]}>
+            {index > 0 && <View style={styles.separator} />}
+          </View>
         ))
       ) : (
         <View style={[styles.bar, fill, { width: `${percent}%` }]} />
@@ -38,12 +40,23 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.border,
   },
   bar: { height: '100%', borderRadius: RADIUS.round },
-  segments: { flexDirection: 'row', gap: SPACE.xs, paddingHorizontal: SPACE.xxs },
-  segment: {
-    flex: 1,
+  segments: {
+    flexDirection: 'row',
     height: 14,
+    overflow: 'hidden',
     borderRadius: SPACE.xs,
-    backgroundColor: COLORS.border,
-    transform: [{ skewX: '-20deg' }],
+    borderTopLeftRadius: RADIUS.field,
+    borderBottomRightRadius: RADIUS.field,
+  },
+  segment: { flex: 1, backgroundColor: COLORS.border },
+  // A rotated separator, because Android does not apply skew transforms reliably.
+  separator: {
+    position: 'absolute',
+    top: -SPACE.xs,
+    bottom: -SPACE.xs,
+    left: -2.5,
+    width: 5,
+    backgroundColor: COLORS.surface,
+    transform: [{ rotate: '18deg' }],
   },
 });

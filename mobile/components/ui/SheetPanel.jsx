@@ -45,7 +45,7 @@ export default function SheetPanel({
         { paddingBottom: insets.bottom, transform: [{ translateY }] },
       ]}
     >
-      <Row padding="sm" style={styles.titleRow}>
+      <Row style={styles.titleRow}>
         <Text flex variant="heading">
           {title}
         </Text>
@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   fullHeight: { flexGrow: 1 },
-  titleRow: { paddingLeft: SPACE.lg },
+  titleRow: { padding: SPACE.sm, paddingLeft: SPACE.lg },
   header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   footer: {

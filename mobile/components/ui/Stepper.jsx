@@ -10,9 +10,17 @@ export default function Stepper({ value, onChange, min = 1, max = 99999, label, 
   const { t } = useTranslation();
   // The text being typed, which may be empty or below `min`; null shows `value`.
   const [draft, setDraft] = useState(null);
+  const [previousValue, setPreviousValue] = useState(value);
+  const clampQuantity = (quantity) => Math.max(min, Math.min(max, quantity));
+
+  // A `value` set by the parent while the input has focus replaces the draft.
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    if (value !== clampQuantity(Number(draft))) setDraft(null);
+  }
 
   function emitChange(quantity) {
-    const clampedQuantity = Math.max(min, Math.min(max, quantity));
+    const clampedQuantity = clampQuantity(quantity);
     if (clampedQuantity !== value) onChange(clampedQuantity);
   }
 

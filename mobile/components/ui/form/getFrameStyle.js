@@ -5,8 +5,7 @@ import { COLORS, RADIUS, SHADOWS, SIZES, SPACE } from '../../../constants/theme'
 export function getFrameStyle({ isFocused, isInvalid, disabled }) {
   return [
     styles.frame,
-    isFocused && styles.focused,
-    isInvalid && styles.invalid,
+    isInvalid ? styles.invalid : isFocused && styles.focused,
     disabled && styles.disabled,
   ];
 }
