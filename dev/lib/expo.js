@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { getPorts } from '../ports.js';
+import { LOOPBACK_HOST } from '../project.js';
 import { CommandError, ROOT_DIRECTORY } from './environment.js';
 import { assertPortsFree, spawnProcess, startServerProcess } from './processes.js';
 
@@ -25,7 +26,7 @@ function printAppOutput(line) {
 }
 
 /** Starts Expo's dev server for dev/app, and stops it when the command exits. */
-export async function startExpo({ basePort, isLan }) {
+export async function startExpo({ basePort, host }) {
   const port = getPorts(basePort).app;
   await assertPortsFree([port]);
   await startServerProcess({
@@ -33,13 +34,13 @@ export async function startExpo({ basePort, isLan }) {
     file: 'expo',
     args: [
       'start',
-      isLan ? '--lan' : '--localhost',
+      host === LOOPBACK_HOST ? '--localhost' : '--lan',
       '--port',
       String(port),
       ...getWorkerArguments(),
     ],
     cwd: APP_DIRECTORY,
-    env: EXPO_ENV,
+    env: { ...EXPO_ENV, REACT_NATIVE_PACKAGER_HOSTNAME: host },
     readyPattern: /Waiting on/,
     onLine: printAppOutput,
   });
