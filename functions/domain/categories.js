@@ -1,4 +1,4 @@
-/** The categories of an empty shop. A document in `categories` with the same id overrides one. */
+/** The categories of an empty shop. */
 export const DEFAULT_CATEGORIES = [
   { id: 'electronics', name: 'Electronics', nameSw: 'Elektroniki', parentId: null },
   { id: 'fashion', name: 'Fashion', nameSw: 'Mitindo', parentId: null },

@@ -18,5 +18,7 @@ export const MAX_STOCK = 10_000_000;
 export const CASH_ON_DELIVERY_LIMIT = 1_000_000;
 export const BANK_TRANSFER_TIMEOUT_MS = 72 * HOUR_MS;
 export const PAYMENT_POLL_TIMEOUT_MS = 2 * MINUTE_MS;
+export const MAX_PAYMENT_ATTEMPTS = 10;
+export const MAX_VOUCHER_GUESSES_PER_HOUR = 20;
 
 export const RETURN_WINDOW_MS = 7 * DAY_MS;

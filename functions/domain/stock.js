@@ -13,6 +13,12 @@ export function getAvailableStock(product, variantId = null) {
  * A product's own figures are always the sums over its variants.
  */
 export function applyStockDelta(product, variantId, { stock = 0, reserved = 0 }) {
+  // The seller may have removed the variant, or added variants, since the units were sold.
+  const hasStockHolder = variantId
+    ? findVariant(product, variantId)
+    : product.variants.length === 0;
+  if (!hasStockHolder) return {};
+
   const addDelta = (holder) => ({
     stock: holder.stock + stock,
     reserved: holder.reserved + reserved,

@@ -1,0 +1,72 @@
+import { getDocument } from '../../core/documents.js';
+import { deriveId } from '../../core/ids.js';
+import { createRefusal } from '../../core/refusal.js';
+import { runTransaction } from '../../core/transaction.js';
+import { notifyProfile } from '../inbox/notifyProfile.js';
+import { confirmOrder } from '../orders/confirmOrder.js';
+import {
+  checkOpenOrderLimit,
+  getOpenOrderCountsPath,
+  updateOpenOrderCounts,
+} from '../orders/openOrderCounts.js';
+import { startGatewayPayment } from '../payments/gatewayCalls.js';
+import { describeTransferAwaited } from '../payments/notifications.js';
+import { recordMoneyReceived } from '../payments/paymentOutcome.js';
+import { getProductPaths, holdOrderStock } from '../stock/orderStock.js';
+import { findVoucherId } from '../voucherUses/findVoucherId.js';
+import { addVoucherUses } from '../voucherUses/voucherUses.js';
+import { createOrderRecords } from './orderRecords.js';
+import { quoteOrder } from './quoteOrder.js';
+
+async function beginPayment(transaction, { order, payment }) {
+  if (order.paymentMethod === 'cod') {
+    await confirmOrder(transaction, order.id);
+  } else if (order.total === 0) {
+    await recordMoneyReceived(transaction, payment.id, 0);
+  } else if (order.paymentMethod === 'bank') {
+    notifyProfile(transaction, order.profileId, describeTransferAwaited(order));
+  } else {
+    transaction.runAfterCommit(() => startGatewayPayment(transaction.context, payment));
+  }
+}
+
+async function createOrder(transaction, request) {
+  const { context } = transaction;
+  const [existingOrder, address] = await transaction.getAll([
+    `orders/${request.orderId}`,
+    `addresses/${request.addressId}`,
+    // Prefetched for the steps below.
+    getOpenOrderCountsPath(context.caller.id),
+    ...getProductPaths(request.lines),
+  ]);
+  if (existingOrder) return;
+  if (address?.profileId !== context.caller.id) {
+    throw createRefusal('addressNotFound', { field: 'addressId' });
+  }
+
+  const getAll = (paths) => transaction.getAll(paths);
+  const { quote, catalog } = await quoteOrder(context, getAll, { request, region: address.region });
+  await checkOpenOrderLimit(transaction, request.paymentMethod);
+
+  const { order, payment } = createOrderRecords(transaction, { request, address, quote, catalog });
+  await holdOrderStock(transaction, order);
+  addVoucherUses(transaction, order, 1);
+  updateOpenOrderCounts(transaction, order, null, order.status);
+  await beginPayment(transaction, { order, payment });
+}
+
+/** Places an order. The same `requestId` always gives the same order. */
+export async function placeOrder(context, input) {
+  const { caller, db } = context;
+  const orderId = deriveId(caller.id, input.requestId);
+  // The voucher look-up can refuse, which a repeated request must not.
+  if (input.voucherCode && (await getDocument(db, `orders/${orderId}`))) return { orderId };
+
+  const voucherId = input.voucherCode ? await findVoucherId(context, input.voucherCode) : null;
+  const queueKeys = [getOpenOrderCountsPath(caller.id), ...getProductPaths(input.lines)];
+  if (voucherId) queueKeys.push(`vouchers/${voucherId}`);
+
+  const request = { ...input, orderId, voucherId };
+  await runTransaction(context, (transaction) => createOrder(transaction, request), { queueKeys });
+  return { orderId };
+}

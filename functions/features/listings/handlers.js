@@ -1,0 +1,6 @@
+import { saveListing } from './saveListing.js';
+import { saveListingSchema } from './schemas.js';
+
+export const callables = {
+  saveListing: { roles: ['seller'], schema: saveListingSchema, run: saveListing },
+};

@@ -1,0 +1,80 @@
+import { formatMoney } from '@fyeka/domain/money';
+import { formatCode } from '@fyeka/domain/text';
+
+export function describeOrderConfirmed(order) {
+  const number = formatCode(order.number);
+  const total = formatMoney(order.total);
+  return {
+    kind: 'orderConfirmed',
+    topic: 'orders',
+    link: `/orders/${order.id}`,
+    text: {
+      en: { title: 'Order confirmed', body: `Order ${number} for ${total} is being prepared.` },
+      sw: { title: 'Oda imethibitishwa', body: `Oda ${number} ya ${total} inaandaliwa.` },
+    },
+  };
+}
+
+export function describeNewParcel(parcel) {
+  const number = formatCode(parcel.orderNumber);
+  const { region } = parcel.address;
+  return {
+    kind: 'newParcel',
+    topic: 'orders',
+    link: `/seller/parcel/${parcel.id}`,
+    text: {
+      en: { title: 'New order', body: `Order ${number} is ready to ship to ${region}.` },
+      sw: { title: 'Oda mpya', body: `Oda ${number} iko tayari kutumwa ${region}.` },
+    },
+  };
+}
+
+export function describeCancellationForSeller(parcel) {
+  const number = formatCode(parcel.orderNumber);
+  return {
+    kind: 'parcelCancelled',
+    topic: 'orders',
+    link: `/seller/parcel/${parcel.id}`,
+    text: {
+      en: { title: 'Order cancelled', body: `Order ${number} was cancelled. Do not ship it.` },
+      sw: { title: 'Oda imeghairiwa', body: `Oda ${number} imeghairiwa. Usiitume.` },
+    },
+  };
+}
+
+function getCancellationText({ order, parcels, reason, isWholeOrder }) {
+  const number = formatCode(order.number);
+  if (!isWholeOrder) {
+    const { storeName } = parcels[0];
+    return {
+      en: {
+        title: 'Parcel cancelled',
+        body: `The parcel from ${storeName} in order ${number} was cancelled.`,
+      },
+      sw: {
+        title: 'Kifurushi kimeghairiwa',
+        body: `Kifurushi cha ${storeName} katika oda ${number} kimeghairiwa.`,
+      },
+    };
+  }
+  if (reason === 'unpaid') {
+    return {
+      en: { title: 'Order cancelled', body: `Order ${number} was not paid in time.` },
+      sw: { title: 'Oda imeghairiwa', body: `Oda ${number} haikulipiwa kwa wakati.` },
+    };
+  }
+  return {
+    en: { title: 'Order cancelled', body: `Order ${number} was cancelled.` },
+    sw: { title: 'Oda imeghairiwa', body: `Oda ${number} imeghairiwa.` },
+  };
+}
+
+export function describeCancellationForBuyer(outcome) {
+  const text = getCancellationText(outcome);
+  if (outcome.refundAmount > 0) {
+    const amount = formatMoney(outcome.refundAmount);
+    text.en.body += ` We will refund ${amount}.`;
+    text.sw.body += ` Tutakurudishia ${amount}.`;
+  }
+  return { kind: 'orderCancelled', topic: 'orders', link: `/orders/${outcome.order.id}`, text };
+}

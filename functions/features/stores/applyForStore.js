@@ -1,0 +1,31 @@
+import { findStoreNameProblem } from '@fyeka/domain/store';
+import { generateId } from '../../core/ids.js';
+import { createRefusal, throwIfProblem } from '../../core/refusal.js';
+import { runTransaction } from '../../core/transaction.js';
+
+export function applyForStore(context, { name, region, phone }) {
+  throwIfProblem(findStoreNameProblem(name));
+  const ownerId = context.caller.id;
+
+  return runTransaction(context, async (transaction) => {
+    const owner = await transaction.get(`profiles/${ownerId}`);
+    if (owner.storeId) throw createRefusal('storeExists');
+
+    const storeId = generateId();
+    transaction.create(`stores/${storeId}`, {
+      ownerId,
+      name,
+      region,
+      status: 'pending',
+      isOfficial: false,
+      brand: null,
+      logo: null,
+      banner: null,
+      createdAt: transaction.now,
+    });
+    // A store is public, so its phone number has its own document.
+    transaction.create(`storeContacts/${storeId}`, { ownerId, phone });
+    transaction.update(`profiles/${ownerId}`, { storeId });
+    return { storeId };
+  });
+}

@@ -1,0 +1,16 @@
+import { MAX_NAME_LENGTH } from '@fyeka/domain/limits';
+import { z } from 'zod';
+import { createTextSchema, idSchema, phoneSchema, regionSchema } from '../../core/schemas.js';
+
+export const applyForStoreSchema = z.strictObject({
+  name: createTextSchema(MAX_NAME_LENGTH),
+  region: regionSchema,
+  phone: phoneSchema,
+});
+
+export const reviewStoreSchema = z.strictObject({
+  storeId: idSchema,
+  status: z.enum(['active', 'suspended']),
+  isOfficial: z.boolean().optional(),
+  brand: createTextSchema(MAX_NAME_LENGTH).nullish(),
+});
