@@ -12,26 +12,30 @@ import { getErrorMessage, reportError } from '../lib/errors';
  * @param {(values: object) => object} [options.toInput] Maps field values to the action's input.
  * @param {(input: object) => object[] | object | null} [options.check] A domain check.
  * @param {(result: unknown, input: object) => void} [options.onSuccess]
+ * @param {string} [options.fallbackField] Shows the problems that would otherwise be a toast.
  */
 export function useActionForm({
   action,
   check,
   toInput = (values) => values,
   onSuccess,
+  fallbackField,
   ...formOptions
 }) {
   const form = useForm(formOptions);
   const isSubmitPending = useRef(false);
 
+  function getErrorField({ field }) {
+    return field && get(form.getValues(), field) !== undefined ? field : fallbackField;
+  }
+
   function showProblems(problems) {
-    const hasField = ({ field }) => Boolean(field) && get(form.getValues(), field) !== undefined;
-    // Reversed, so that a field's first problem is the one shown and the first field gets the focus.
-    for (const problem of problems.filter(hasField).reverse()) {
-      const fieldError = { type: problem.reason, message: getErrorMessage(problem) };
-      form.setError(problem.field, fieldError, { shouldFocus: true });
+    // Reversed, so that the first problem is the one that stays visible and gets the focus.
+    for (const problem of [...problems].reverse()) {
+      const field = getErrorField(problem);
+      if (field) form.setError(field, { message: getErrorMessage(problem) }, { shouldFocus: true });
+      else reportError(problem);
     }
-    const formProblem = problems.find((problem) => !hasField(problem));
-    if (formProblem) reportError(formProblem);
   }
 
   async function submitValues(values) {

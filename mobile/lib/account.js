@@ -1,3 +1,4 @@
+import { parseContact } from '@fyeka/domain/contact';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 
 import { ServerError } from './errors';
@@ -6,8 +7,11 @@ import { updateDocument, watchDocument } from './firestore';
 import { i18n } from './i18n';
 import { callServer } from './server';
 
-export const requestCode = ({ contact }) =>
-  callServer('requestCode', { contact, language: i18n.language });
+/** Sends a code to `contact` and resolves to `{ challengeId, resendAt, contact }`. */
+export async function requestCode({ contact }) {
+  const challenge = await callServer('requestCode', { contact, language: i18n.language });
+  return { ...challenge, contact: parseContact(contact).value };
+}
 
 export const verifyCode = (input) =>
   callServer('verifyCode', { ...input, language: i18n.language });

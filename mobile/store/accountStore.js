@@ -11,6 +11,7 @@ export const useAccountStore = createPersistedStore(
 );
 
 const signOutListeners = new Set();
+let latestProfile = null;
 
 /** Registers `listener` to erase a store's private state when the account signs out. */
 export function addSignOutListener(listener) {
@@ -34,11 +35,20 @@ export function applyUid(uid) {
   setTimeout(() => queryClient.invalidateQueries());
 }
 
-/** Applies a `profile` from the server. New roles are published only once the token has them. */
+/** The server sets `claimedRoles` once the custom claims hold the changed `roles`. */
+function getRolesSignature({ roles, claimedRoles }) {
+  return JSON.stringify([roles, claimedRoles]);
+}
+
+/** Applies a `profile` from the server, refreshing the token first if its roles have changed. */
 export async function applyProfile(profile) {
-  const previousRoles = useAccountStore.getState().profile?.roles;
-  if (previousRoles && previousRoles.join() !== profile.roles.join()) await refreshToken();
-  if (useAccountStore.getState().uid === profile.id) {
+  const storedProfile = useAccountStore.getState().profile;
+  latestProfile = profile;
+  if (storedProfile && getRolesSignature(storedProfile) !== getRolesSignature(profile)) {
+    await refreshToken();
+    queryClient.invalidateQueries();
+  }
+  if (profile === latestProfile && useAccountStore.getState().uid === profile.id) {
     useAccountStore.setState({ profile, isProfileCurrent: true });
   }
 }

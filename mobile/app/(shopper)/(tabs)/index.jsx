@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native';
+
+import Header from '../../../components/ui/Header';
+import Screen from '../../../components/ui/Screen';
 
 export default function HomeRoute() {
   const { t } = useTranslation();
-  return <Text>{t('tabs.home')}</Text>;
+  return <Screen header={<Header large title={t('tabs.home')} />} />;
 }

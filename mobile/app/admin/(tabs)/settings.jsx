@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import Header from '../../../components/ui/Header';
+import Screen from '../../../components/ui/Screen';
+
+export default function SettingsRoute() {
+  const { t } = useTranslation();
+  return <Screen header={<Header large title={t('tabs.settings')} />} />;
+}

@@ -1,0 +1,16 @@
+import { useEffect } from 'react';
+
+import { useProfileSync } from '../../hooks/useProfileSync';
+import { getErrorMessage, subscribeToErrors } from '../../lib/errors';
+import { showToast } from '../ui/showToast';
+
+function showErrorToast(error) {
+  showToast(getErrorMessage(error), { tone: 'danger' });
+}
+
+/** Runs the hooks that must stay active on every screen. */
+export default function AppListeners() {
+  useEffect(() => subscribeToErrors(showErrorToast), []);
+  useProfileSync();
+  return null;
+}
