@@ -1,4 +1,4 @@
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { cleanup, render, renderHook } from '@testing-library/react-native';
 
 import { i18n } from '../../../mobile/lib/i18n';
@@ -21,6 +21,9 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity, retry: false },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// The default timer would update components after `act` has returned.
+notifyManager.setScheduler(queueMicrotask);
 
 afterEach(() => {
   cleanup();
