@@ -21,4 +21,5 @@ export const PAYMENT_POLL_TIMEOUT_MS = 2 * MINUTE_MS;
 export const MAX_PAYMENT_ATTEMPTS = 10;
 export const MAX_VOUCHER_GUESSES_PER_HOUR = 20;
 
+export const MAX_PARCELS_PER_SHIPMENT = 100;
 export const RETURN_WINDOW_MS = 7 * DAY_MS;

@@ -28,3 +28,12 @@ export function canCancelOrder(parcels) {
   const liveParcels = parcels.filter((parcel) => parcel.status !== 'cancelled');
   return liveParcels.length > 0 && liveParcels.every(isUnshipped);
 }
+
+/** The reasons that a seller or operator can give for cancelling a parcel. */
+export const UNSHIPPED_CANCEL_REASONS = ['outOfStock', 'cannotDeliver', 'buyerRequest', 'other'];
+export const SHIPPED_CANCEL_REASONS = ['lost', 'refused'];
+
+export function getCancelReasons(parcel) {
+  if (isUnshipped(parcel)) return UNSHIPPED_CANCEL_REASONS;
+  return parcel.status === 'shipped' ? SHIPPED_CANCEL_REASONS : [];
+}

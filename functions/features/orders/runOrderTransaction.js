@@ -12,10 +12,10 @@ export async function runOrderTransaction(context, { orderId, isAccessible = () 
   const order = await getDocument(context.db, orderPath);
   if (!order || !isAccessible(order)) throw createRefusal('notFound');
 
-  const queueKeys = [orderPath, ...getProductPaths(order.lines)];
   const parcelPaths = order.parcelIds.map((parcelId) => `parcels/${parcelId}`);
+  const queueKeys = [orderPath, ...parcelPaths, ...getProductPaths(order.lines)];
   async function prefetchAndRun(transaction) {
-    await transaction.getAll([...queueKeys, ...parcelPaths, `payments/${order.paymentId}`]);
+    await transaction.getAll([...queueKeys, `payments/${order.paymentId}`]);
     return work(transaction);
   }
   return runTransaction(context, prefetchAndRun, { queueKeys });
