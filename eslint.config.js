@@ -113,8 +113,8 @@ export default defineConfig([
   },
   {
     files: ['test/browser/**/*.js'],
-    // Playwright's fixtures call a function named `use`, which is not React's hook.
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    // A Playwright fixture must destructure its first parameter, and its `use` is not React's hook.
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
   { files: ['test/app/**/*.{js,jsx,cjs}'], languageOptions: { globals: globals.jest } },
   {

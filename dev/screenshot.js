@@ -13,6 +13,7 @@ import { DEMO_ACCOUNTS } from './demo/accounts.js';
 import { addCleanup, runCommand } from './lib/command.js';
 import { CommandError, getBasePort, getEmulatorVariables } from './lib/environment.js';
 import { isPortInUse } from './lib/processes.js';
+import { waitForServerReload } from './lib/serverReload.js';
 import { DEFAULT_BASE_PORT, getPorts } from './ports.js';
 import { getUrls, PROJECT_ID } from './project.js';
 
@@ -81,6 +82,7 @@ runCommand(async () => {
   if (!(await isPortInUse(getPorts(basePort).app))) {
     throw new CommandError(`Nothing answers at ${urls.app}: start \`npm run dev\` first.`);
   }
+  await waitForServerReload(basePort);
   Object.assign(process.env, getEmulatorVariables(basePort));
 
   const errors = new Set();

@@ -1,9 +1,8 @@
 // `npm run dev -- [--empty] [--reset] [--lan]`: runs the emulators and the app until Ctrl-C.
-import { mkdir, rm, utimes } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { watch } from 'chokidar';
 import { runCommand, waitForInterrupt } from './lib/command.js';
 import { startEmulators } from './lib/emulators.js';
 import {
@@ -14,6 +13,7 @@ import {
 } from './lib/environment.js';
 import { startExpo } from './lib/expo.js';
 import { spawnProcess } from './lib/processes.js';
+import { reloadServerOnChange } from './lib/serverReload.js';
 import { DEFAULT_BASE_PORT } from './ports.js';
 import { getUrls, LOOPBACK_HOST } from './project.js';
 
@@ -38,15 +38,6 @@ async function prepareDataDirectory({ empty, reset }) {
   if (reset) await rm(dataDirectory, { recursive: true, force: true });
   await mkdir(dataDirectory, { recursive: true });
   return dataDirectory;
-}
-
-/** The Functions emulator watches only dev/server, so a change in functions/ touches its entry. */
-function reloadServerOnChange() {
-  const entryPath = path.join(ROOT_DIRECTORY, 'dev/server/index.cjs');
-  watch(path.join(ROOT_DIRECTORY, 'functions'), {
-    ignored: /node_modules/,
-    ignoreInitial: true,
-  }).on('all', () => utimes(entryPath, new Date(), new Date()));
 }
 
 /** Runs in a subprocess, so that an error in the server's code leaves the emulators running. */

@@ -1,44 +1,25 @@
-import { parseContact } from '@fyeka/domain/contact';
 import { DAY_MS, HOUR_MS } from '@fyeka/domain/time';
-import { readLatestCode } from '../server/services/outbox.js';
-import { moveClock } from '../server/state.js';
 
 /** Returns the `demo` argument of the steps' `seedDemoData`; docs/development.md describes it. */
-export function createDemoContext(server) {
-  const { db, services } = server;
-
-  function call(account, name, input = {}) {
-    return server.call(name, input, { uid: account?.id, ip: 'demo' });
-  }
-
+export function createDemoContext(shop) {
   async function signUp({ contact, name, referralCode }) {
-    const { challengeId } = await call(null, 'requestCode', { contact });
-    const code = await readLatestCode(db, parseContact(contact).value);
-    const { profile } = await call(null, 'verifyCode', { challengeId, code, referralCode });
-    await call(profile, 'saveName', { name });
+    const { challengeId } = await shop.call(null, 'requestCode', { contact });
+    const code = await shop.readLatestCode(contact);
+    const { profile } = await shop.call(null, 'verifyCode', { challengeId, code, referralCode });
+    await shop.call(profile, 'saveName', { name });
     return { ...profile, name };
   }
 
+  /** Runs `operation` with the shared clock set back from the real time. Calls must not overlap. */
   async function runInPast({ days = 0, hours = 0 }, operation) {
-    const durationMs = Math.round(days * DAY_MS + hours * HOUR_MS) + services.clock.offsetMs;
-    await moveClock(server, -durationMs);
+    const durationMs = Math.round(days * DAY_MS + hours * HOUR_MS) + shop.clock.offsetMs;
+    await shop.moveClock(-durationMs);
     try {
       return await operation();
     } finally {
-      await moveClock(server, durationMs);
+      await shop.moveClock(durationMs);
     }
   }
 
-  return {
-    server,
-    db,
-    call,
-    signUp,
-    runInPast,
-    getTime: services.clock.getTime,
-    runJobs: server.runJobs,
-    accounts: {},
-    stores: {},
-    products: {},
-  };
+  return { ...shop, signUp, runInPast, accounts: {}, stores: {}, products: {} };
 }

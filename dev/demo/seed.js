@@ -1,12 +1,13 @@
 // Fills the dev project with the demo shop by running each of steps/ in order. Run by dev/start.js.
 import { randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
-import { initializeApp } from 'firebase-admin/app';
 import { addCleanup, runCommand } from '../lib/command.js';
-import { PROJECT_ID } from '../project.js';
-import { createDevServer } from '../server/devServer.js';
+import { getBasePort } from '../lib/environment.js';
+import { DEFAULT_BASE_PORT } from '../ports.js';
+import { getUrls } from '../project.js';
 import { updateDevState } from '../server/state.js';
 import { createDemoContext } from './demoContext.js';
+import { connectDevShop } from './devShop.js';
 
 const STEPS_URL = new URL('steps/', import.meta.url);
 const PROGRESS_PATH = 'devState/demo';
@@ -29,21 +30,21 @@ async function runSteps(demo) {
 }
 
 runCommand(async () => {
-  const server = createDevServer({ app: initializeApp({ projectId: PROJECT_ID }) });
-  const progressReference = server.db.doc(PROGRESS_PATH);
+  const shop = connectDevShop(getUrls(getBasePort(DEFAULT_BASE_PORT)));
+  const progressReference = shop.db.doc(PROGRESS_PATH);
   const progress = await progressReference.get();
   if (progress.exists) return progress.get('isComplete') ? 0 : 1;
 
   await progressReference.set({ isComplete: false });
-  await updateDevState(server.db, { isSchedulerEnabled: false });
+  await updateDevState(shop.db, { isSchedulerEnabled: false });
   addCleanup(() =>
-    updateDevState(server.db, {
+    updateDevState(shop.db, {
       clockOffsetMs: 0,
       isSchedulerEnabled: true,
       datasetId: randomUUID(),
     }),
   );
-  const isComplete = await runSteps(createDemoContext(server));
+  const isComplete = await runSteps(createDemoContext(shop));
   await progressReference.set({ isComplete });
   return isComplete ? 0 : 1;
 });

@@ -14,8 +14,8 @@ const INTERNAL_EMULATORS = ['hub', 'logging', 'eventarc', 'tasks'];
 
 // The CLI prefixes the functions' own output with ">", and its warnings with "⚠" or "⬢".
 const SERVER_OUTPUT_PATTERN = /^(>|[⚠⬢]\s+(functions|firestore)|Error)/;
-const REQUEST_LOG_PATTERN =
-  /Callable request verification passed|Debugger (listening|ending)|For help, see/;
+const IGNORED_OUTPUT_PATTERN =
+  /Callable request verification passed|Debugger (listening|ending)|For help, see|requested "node" version/;
 
 /** Returns the config file for `basePort`, generating one unless the committed file fits. */
 async function prepareConfigFile(basePort, isLan) {
@@ -39,7 +39,7 @@ async function prepareConfigFile(basePort, isLan) {
 }
 
 function printServerOutput(line) {
-  if (SERVER_OUTPUT_PATTERN.test(line) && !REQUEST_LOG_PATTERN.test(line)) {
+  if (SERVER_OUTPUT_PATTERN.test(line) && !IGNORED_OUTPUT_PATTERN.test(line)) {
     console.log(`[server] ${line.replace(/^>\s{1,2}/, '')}`);
   }
 }
@@ -77,7 +77,10 @@ export async function startEmulators({ basePort, withFunctions, dataDirectory, i
     env: {
       TMPDIR: temporaryDirectory,
       NO_UPDATE_NOTIFIER: '1',
-      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      // Otherwise each reload of the server blocks on an npm query for the latest SDK version.
+      npm_config_offline: 'true',
+      npm_config_cache: temporaryDirectory,
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       FYEKA_BASE_PORT: String(basePort),
       ...env,
     },

@@ -1,7 +1,9 @@
 import { startEmulators } from '../../dev/lib/emulators.js';
 import { CommandError } from '../../dev/lib/environment.js';
 import { isPortInUse } from '../../dev/lib/processes.js';
+import { waitForServerReload } from '../../dev/lib/serverReload.js';
 import { getPorts } from '../../dev/ports.js';
+import { preserveProjectData } from './backup.js';
 
 /** A running server is reused only when FYEKA_BASE_PORT names its set explicitly. */
 async function canReuse(port) {
@@ -22,8 +24,8 @@ export async function ensureEmulators({ basePort, withFunctions }) {
       'The running emulators lack Functions: restart them with `npm run emulators -- --functions`.',
     );
   }
+  await waitForServerReload(basePort);
   // Tests that go through the Functions emulator share its project with the dev shop.
-  const { preserveProjectData } = await import('./backup.js');
   await preserveProjectData(basePort);
 }
 

@@ -49,6 +49,10 @@ export function createDeskApp(server) {
     response.send(renderDeskPage({ deskPath, now: services.clock.getTime(), messages, payments }));
   });
 
+  app.get('/status', (_request, response) => {
+    response.json({ startedAt: performance.timeOrigin });
+  });
+
   app.post('/payments/:reference', settleRequestedPayment, (_request, response) => {
     response.redirect(SEE_OTHER, deskPath);
   });

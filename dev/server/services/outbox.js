@@ -1,3 +1,5 @@
+import { parseContact } from '@fyeka/domain/contact';
+
 const COLLECTION = 'devOutbox';
 
 /** Returns SMS and mail stand-ins that store each message in `devOutbox` and pass it to `log`. */
@@ -23,8 +25,9 @@ export function extractCode(body) {
   return body.match(/\b\d{6}\b/)?.[0];
 }
 
-/** Returns the last one-time code sent to `to`, which is a contact in its stored form. */
-export async function readLatestCode(db, to) {
+/** Returns the last one-time code sent to `contact`, or undefined. */
+export async function readLatestCode(db, contact) {
+  const to = parseContact(contact).value;
   const snapshot = await db.collection(COLLECTION).where('to', '==', to).get();
   // `sentAt` follows the movable clock, so it does not give the order of sending.
   return snapshot.docs
