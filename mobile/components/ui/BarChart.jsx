@@ -15,8 +15,8 @@ function ChartSummary({ summary }) {
 // On the web that is a request, which can fail; the values are then shown as text.
 const BarChartPlot = lazy(() => import('./BarChartPlot').catch(() => ({ default: ChartSummary })));
 
-/** `data` is an array of `{ label, value }` with unique labels. The last bar is highlighted. */
-export default function BarChart({ data, label, formatValue = String, height = 140 }) {
+/** `data` is an array of `{ label, value }` with unique labels. Pressing a bar shows its value. */
+export default function BarChart({ data, label, formatValue = String, height = 150 }) {
   const [width, setWidth] = useState(0);
   const summary = data.map((point) => `${point.label}: ${formatValue(point.value)}`).join(', ');
   return (
@@ -32,7 +32,6 @@ export default function BarChart({ data, label, formatValue = String, height = 1
           <BarChartPlot
             data={data}
             summary={summary}
-            label={label}
             formatValue={formatValue}
             width={width}
             height={height}

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from 'react-i18next';
 import { SPACE } from '../../constants/theme';
@@ -7,6 +7,9 @@ import { confirmDiscard } from './confirmDiscard';
 import DialogHost from './DialogHost';
 import SheetPanel from './SheetPanel';
 import ToastHost from './ToastHost';
+
+// react-native-web removes the role, but not aria-modal, from a modal that another one covers.
+const ROLE_PROPS = Platform.select({ web: { accessibilityRole: 'dialog' } });
 
 /** With `isDirty`, the sheet asks for confirmation before it calls `onClose`. */
 export default function Sheet({ visible, title, onClose, isDirty, ...props }) {
@@ -26,6 +29,7 @@ export default function Sheet({ visible, title, onClose, isDirty, ...props }) {
       animationType="fade"
       aria-label={title}
       onRequestClose={requestClose}
+      {...ROLE_PROPS}
     >
       <Backdrop onPress={requestClose} />
       <KeyboardAvoidingView

@@ -22,5 +22,5 @@ export default function StatCard({ label, value, hint, color, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 136 },
+  card: { flexGrow: 1, flexBasis: 150 },
 });
