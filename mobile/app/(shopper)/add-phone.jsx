@@ -1,9 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
 import AddPhoneScreen from '../../components/account/AddPhoneScreen';
 import RequireAccount from '../../components/account/RequireAccount';
 
 export default function AddPhoneRoute() {
+  const { t } = useTranslation();
   return (
-    <RequireAccount>
+    <RequireAccount title={t('account.addPhone.title')}>
       <AddPhoneScreen />
     </RequireAccount>
   );

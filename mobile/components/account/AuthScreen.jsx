@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import BackButton from '../ui/BackButton';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -11,8 +9,7 @@ import Text from '../ui/Text';
 import LanguageToggle from './LanguageToggle';
 
 /** The frame of the sign-in screens: the logo above one card. */
-export default function AuthScreen({ title, message, fallbackHref, children }) {
-  const { t } = useTranslation();
+export default function AuthScreen({ tagline, title, message, fallbackHref, children }) {
   const hero = (
     <Hero overlap>
       <Row justify="space-between">
@@ -21,9 +18,11 @@ export default function AuthScreen({ title, message, fallbackHref, children }) {
       </Row>
       <Column gap="xs" align="center">
         <Logo onHero size={44} />
-        <Text color="inverse" align="center">
-          {t('account.tagline')}
-        </Text>
+        {tagline ? (
+          <Text color="inverse" align="center">
+            {tagline}
+          </Text>
+        ) : null}
       </Column>
     </Hero>
   );

@@ -1,3 +1,4 @@
+import { SIGN_IN_RESEND_DELAY_MS } from '@fyeka/domain/limits';
 import { SECOND_MS } from '@fyeka/domain/time';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ export default function ResendButton({ resendAt, loading, onPress }) {
     return () => clearInterval(interval);
   }, []);
 
-  const seconds = Math.ceil((resendAt - now) / SECOND_MS);
+  const seconds = Math.ceil(Math.min(resendAt - now, SIGN_IN_RESEND_DELAY_MS) / SECOND_MS);
   if (seconds > 0) {
     return (
       <Column padding="md">

@@ -23,7 +23,11 @@ export default function SignInScreen() {
   }
 
   return (
-    <AuthScreen title={t('account.signIn.title')} message={t('account.signIn.message')}>
+    <AuthScreen
+      tagline={t('account.tagline')}
+      title={t('account.signIn.title')}
+      message={t('account.signIn.message')}
+    >
       <QueryView query={shopConfig}>
         {({ signInMethods }) => <SignInForm signInMethods={signInMethods} />}
       </QueryView>

@@ -33,7 +33,7 @@ afterEach(() => {
   i18n.changeLanguage('en');
 });
 
-function Providers({ children }) {
+export function Providers({ children }) {
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 

@@ -1,0 +1,33 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+
+import { createLazyScreen } from '../../mobile/components/app/createLazyScreen';
+import { renderWithProviders } from './support/render';
+
+function renderScreenThatFailsOnce() {
+  const importScreen = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('Loading module failed.'))
+    .mockResolvedValue({ default: () => <Text>Ledger</Text> });
+  const LazyScreen = createLazyScreen(importScreen);
+  renderWithProviders(<LazyScreen />);
+}
+
+beforeAll(() => {
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+test('a failed import is retried on request', async () => {
+  renderScreenThatFailsOnce();
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  expect(await screen.findByText('Ledger')).toBeOnTheScreen();
+});
+
+test('a screen opened offline loads when the connection returns', async () => {
+  onlineManager.setOnline(false);
+  renderScreenThatFailsOnce();
+  await screen.findByText('You are offline');
+  act(() => onlineManager.setOnline(true));
+  expect(await screen.findByText('Ledger')).toBeOnTheScreen();
+});
