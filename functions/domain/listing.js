@@ -21,6 +21,7 @@ export const MAX_LISTING_PHOTOS = 6;
 export const MAX_TIERS = 5;
 export const MAX_VARIANTS = 50;
 export const MAX_VARIANT_NAME_LENGTH = 40;
+export const LOW_STOCK_THRESHOLD = 5;
 
 const PRICE_RANGE = { min: 1, max: MAX_UNIT_PRICE };
 const STOCK_RANGE = { min: 0, max: MAX_STOCK };
@@ -28,6 +29,10 @@ const STOCK_RANGE = { min: 0, max: MAX_STOCK };
 /** Returns the key by which titles, SKUs and variant names are compared. */
 export function getMatchKey(text) {
   return sanitizeInput(text).toLowerCase().replace(/\s+/g, ' ');
+}
+
+export function isLowOnStock({ active, stock }) {
+  return active && stock <= LOW_STOCK_THRESHOLD;
 }
 
 function findTierProblems({ retailPrice, wholesaleTiers }) {

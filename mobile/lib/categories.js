@@ -1,0 +1,6 @@
+import { callServer } from './server';
+
+export const fetchCategories = async () => (await callServer('listCategories')).categories;
+export const saveCategory = (input) => callServer('saveCategory', input);
+export const moveCategory = (input) => callServer('moveCategory', input);
+export const deleteCategory = (input) => callServer('deleteCategory', input);
