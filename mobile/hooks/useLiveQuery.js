@@ -27,6 +27,7 @@ export function useLiveQuery(queryKey, watch, options) {
       (data) => queryClient.setQueryData(queryKey, data),
       // A failed listener is closed. The refetch either exposes the error or allows a restart.
       async () => {
+        if (queryClient.getQueryState(queryKey)?.status === 'error') return;
         const { isError } = await query.refetch({ cancelRefetch: false });
         if (!isError) setRestartCount((count) => count + 1);
       },

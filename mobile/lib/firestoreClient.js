@@ -37,6 +37,11 @@ onlineManager.subscribe((isOnline) =>
   isOnline ? enableNetwork(database) : disableNetwork(database),
 );
 
+/** `id` can come from a link, so a slash in it is escaped instead of being read as a path. */
+function getReference(path, id) {
+  return doc(database, path, id.replaceAll('/', '%2F'));
+}
+
 function readSnapshot(snapshot) {
   return snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
 }
@@ -61,7 +66,7 @@ function watchServerSnapshots(target, onServerSnapshot, onError) {
 }
 
 export async function getDocument(path, id) {
-  return readSnapshot(await getDocFromServer(doc(database, path, id)));
+  return readSnapshot(await getDocFromServer(getReference(path, id)));
 }
 
 export async function listDocuments(listQuery, cursor) {
@@ -84,7 +89,7 @@ export async function countDocuments({ collection: path, where: filters = [], li
 
 export function watchDocument(path, id, onData, onError) {
   const handleSnapshot = (snapshot) => onData(readSnapshot(snapshot));
-  return watchServerSnapshots(doc(database, path, id), handleSnapshot, onError);
+  return watchServerSnapshots(getReference(path, id), handleSnapshot, onError);
 }
 
 export function watchDocuments(listQuery, onData, onError) {
@@ -93,13 +98,13 @@ export function watchDocuments(listQuery, onData, onError) {
 }
 
 export function setDocument(path, id, data) {
-  return setDoc(doc(database, path, id), data);
+  return setDoc(getReference(path, id), data);
 }
 
 export function updateDocument(path, id, changes) {
-  return updateDoc(doc(database, path, id), changes);
+  return updateDoc(getReference(path, id), changes);
 }
 
 export function deleteDocument(path, id) {
-  return deleteDoc(doc(database, path, id));
+  return deleteDoc(getReference(path, id));
 }

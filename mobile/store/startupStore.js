@@ -5,7 +5,7 @@ import { startConnectionMonitor } from '../lib/connection';
 import { restoreOfflineCache } from '../lib/offlineCache';
 import { prefetchShopConfig } from '../lib/shopConfig';
 import { applyUid } from './accountStore';
-import { waitForPersistedStores } from './createPersistedStore';
+import { restorePersistedStores } from './createPersistedStore';
 import { startLanguageTracking } from './languageStore';
 import { startReferralCapture } from './referralStore';
 
@@ -19,7 +19,7 @@ export const useStartupStore = create(() => ({ isRestored: false, canStartBackgr
 
 export async function runStartup() {
   startConnectionMonitor();
-  await Promise.all([waitForPersistedStores(), restoreOfflineCache()]);
+  await Promise.all([restorePersistedStores(), restoreOfflineCache()]);
   watchUid(applyUid);
   startLanguageTracking();
   startReferralCapture();

@@ -49,7 +49,7 @@ describe('useLiveDocument', () => {
     watchDocument.mockImplementation((_collection, _id, onData, onError) => {
       const listener = { onData, onError };
       listeners.add(listener);
-      queueMicrotask(() => notifyListener(listener));
+      setTimeout(() => notifyListener(listener));
       return () => listeners.delete(listener);
     });
   });
@@ -58,6 +58,13 @@ describe('useLiveDocument', () => {
     const { result } = await renderLivePayment();
     await changeServerState({ status: 'paid' });
     await waitFor(() => expect(result.current.data).toEqual({ status: 'paid' }));
+  });
+
+  test('a denied document fails once and is not requested again', async () => {
+    serverState = new ServerError({ reason: 'forbidden' });
+    const { result } = renderHookWithProviders(() => ({ ...useLiveDocument('payments', 'other') }));
+    await waitFor(() => expect(listeners.size).toBe(0));
+    expect(result.current).toMatchObject({ error: serverState, isFetching: false });
   });
 
   test('it leaves no listener after unmounting', async () => {

@@ -4,12 +4,6 @@ import { Platform } from 'react-native';
 import DateTimeInput from '../../../mobile/components/ui/form/DateTimeInput';
 import '../../../mobile/lib/i18n';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 async function pickDate(date) {
   await fireEventAsync.press(screen.getByRole('button', { name: /Starts/ }));
   if (Platform.OS === 'android') {
