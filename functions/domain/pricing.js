@@ -41,3 +41,8 @@ export function getUnitPrice({ product, qty, productQty, sale, flashAllowance })
   if (qty > flashAllowance) return { ...listPrice, exceededFlashAllowance: flashAllowance };
   return { unitPrice: sale.salePrice, priceSource: 'flash' };
 }
+
+/** Returns the times at which a flash sale of `product` starts or ends. */
+export function getFlashBoundaries(product) {
+  return product.flashWindows.flatMap(({ startAt, endAt }) => [startAt, endAt]);
+}

@@ -1,3 +1,4 @@
+import { findAddressProblems } from '@fyeka/domain/address';
 import { getDocument } from '../../core/documents.js';
 import { deriveId } from '../../core/ids.js';
 import { createRefusal } from '../../core/refusal.js';
@@ -15,6 +16,7 @@ import { recordMoneyReceived } from '../payments/paymentOutcome.js';
 import { getProductPaths, holdOrderStock } from '../stock/orderStock.js';
 import { findVoucherId } from '../voucherUses/findVoucherId.js';
 import { addVoucherUses } from '../voucherUses/voucherUses.js';
+import { getClosedRequestPath } from './closeOrderRequest.js';
 import { createOrderRecords } from './orderRecords.js';
 import { quoteOrder } from './quoteOrder.js';
 
@@ -32,16 +34,22 @@ async function beginPayment(transaction, { order, payment }) {
 
 async function createOrder(transaction, request) {
   const { context } = transaction;
-  const [existingOrder, address] = await transaction.getAll([
+  const [existingOrder, closedRequest, address] = await transaction.getAll([
     `orders/${request.orderId}`,
+    getClosedRequestPath(request.orderId),
     `addresses/${request.addressId}`,
     // Prefetched for the steps below.
     getOpenOrderCountsPath(context.caller.id),
     ...getProductPaths(request.lines),
   ]);
   if (existingOrder) return;
+  if (closedRequest) throw createRefusal('orderNotPlaced');
   if (address?.profileId !== context.caller.id) {
     throw createRefusal('addressNotFound', { field: 'addressId' });
+  }
+  // The client writes addresses, and an unknown region would avoid that region's delivery fee.
+  if (findAddressProblems(address).length > 0) {
+    throw createRefusal('addressInvalid', { field: 'addressId' });
   }
 
   const getAll = (paths) => transaction.getAll(paths);

@@ -21,6 +21,8 @@ export const getCartCatalogSchema = z.strictObject({
 
 export const checkVoucherSchema = z.strictObject({ voucherCode: codeSchema });
 
+export const closeOrderRequestSchema = z.strictObject({ requestId: requestIdSchema });
+
 export const placeOrderSchema = z.strictObject({
   requestId: requestIdSchema,
   lines: z

@@ -1,0 +1,16 @@
+import { callServer } from './server';
+
+export const PRODUCT_PAGE_KEY = ['products', 'page'];
+
+export const getProductPage = (productId) => callServer('getProductPage', { productId });
+
+/** Converts a product page to the `CartCatalog` that prices its product. */
+export function toCartCatalog({ product, store, flashSales, flashPurchasedQty }) {
+  return {
+    products: { [product.id]: product },
+    stores: { [store.id]: store },
+    flashSales,
+    flashPurchasedQty,
+    campaigns: {},
+  };
+}
