@@ -2,6 +2,7 @@ import { createContext } from '../../functions/core/context.js';
 import { getDocument, listDocuments } from '../../functions/core/documents.js';
 import { SETTINGS_PATH } from '../../functions/core/settings.js';
 import * as accountBuilders from './accountBuilders.js';
+import * as dealBuilders from './dealBuilders.js';
 import * as orderBuilders from './orderBuilders.js';
 
 /**
@@ -31,7 +32,11 @@ export function createShopDriver(server, settlePayment) {
     },
     setSettings: (settings) => db.doc(SETTINGS_PATH).set(settings, { merge: true }),
   };
-  for (const [name, builder] of Object.entries({ ...accountBuilders, ...orderBuilders })) {
+  for (const [name, builder] of Object.entries({
+    ...accountBuilders,
+    ...dealBuilders,
+    ...orderBuilders,
+  })) {
     shop[name] = (...parameters) => builder(shop, ...parameters);
   }
   return shop;

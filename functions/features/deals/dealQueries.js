@@ -1,0 +1,31 @@
+import { getUniqueValues, indexById } from '@fyeka/domain/collections';
+import { getDocuments, listDocuments } from '../../core/documents.js';
+import { createRefusal } from '../../core/refusal.js';
+
+const STATUS_FILTERS = {
+  live: (query, now) =>
+    query.where('endAt', '>', now).where('startAt', '<=', now).orderBy('endAt').orderBy('startAt'),
+  scheduled: (query, now) => query.where('startAt', '>', now).orderBy('startAt'),
+  ended: (query, now) => query.where('endAt', '<=', now).orderBy('endAt', 'desc'),
+};
+
+export function queryDeals({ db, now }, type, status) {
+  return STATUS_FILTERS[status](db.collection(type), now);
+}
+
+/** Reads one page of `query` on `collection`. A cursor is the id of the last document read. */
+export async function readPage(db, { collection, query, cursor, pageSize }) {
+  let pageQuery = query.limit(pageSize);
+  if (cursor) {
+    const snapshot = await db.collection(collection).doc(cursor).get();
+    if (!snapshot.exists) throw createRefusal('invalidInput', { field: 'cursor' });
+    pageQuery = pageQuery.startAfter(snapshot);
+  }
+  const items = await listDocuments(pageQuery);
+  return { items, cursor: items.length === pageSize ? items.at(-1).id : null };
+}
+
+export async function getDocumentsById(db, collection, ids) {
+  const paths = getUniqueValues(ids).map((id) => `${collection}/${id}`);
+  return indexById(await getDocuments(db, paths));
+}
