@@ -1,6 +1,7 @@
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { noFeatureCycle } from './dev/lint/noFeatureCycle.js';
 
 // A layer may import only the layers after it.
 const APP_LAYERS = ['app', 'components', 'hooks', 'store', 'lib'];
@@ -132,13 +133,10 @@ export default defineConfig([
     rules: { 'no-restricted-imports': ['error', APP_IMPORT_BANS] },
   },
   {
-    files: ['functions/**/*.js'],
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
-  },
-  {
     files: ['functions/features/*/**/*.js'],
-    ignores: ['functions/features/*/index.js'],
+    plugins: { fyeka: { rules: { 'no-feature-cycle': noFeatureCycle } } },
     rules: {
+      'fyeka/no-feature-cycle': 'error',
       'no-restricted-imports': [
         'error',
         {
