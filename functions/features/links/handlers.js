@@ -1,0 +1,5 @@
+import { handleLinkRequest } from './handleLinkRequest.js';
+
+export const endpoints = {
+  link: { run: handleLinkRequest },
+};
