@@ -36,7 +36,7 @@ export function createDevServer({ app, log = () => {} }) {
     },
     config: {
       hashSecret: 'dev-hash-secret-that-protects-nothing',
-      linkBaseUrl: publicUrls.app,
+      functionsUrl: publicUrls.functions,
       webAppUrl: publicUrls.app,
       // 'file://' admits the URLs of the app's local MediaStore.
       mediaPrefixes: ['/media/', 'file://'],

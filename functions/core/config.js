@@ -7,10 +7,19 @@ export const DEFAULT_CONFIG = {
   scheduleRegion: 'europe-west1',
   // Secret Manager secrets that every function can read.
   secretNames: [],
-  // Origin of shared https links.
+  // Base URL of the HTTP functions.
+  functionsUrl: null,
+  // A domain that forwards to the `link` function. Without it, links use that function's own URL.
   linkBaseUrl: null,
   // Origin of the web build.
   webAppUrl: null,
+  // The app's store pages, offered on the link page.
+  androidAppUrl: null,
+  iosAppUrl: null,
+  // Identify the app that may open the links of `linkBaseUrl`.
+  applicationId: 'tz.fyeka.app',
+  androidCertFingerprints: [],
+  appleTeamId: null,
   // Accepted prefixes of photo URLs; '/media/' is the built-in store.
   mediaPrefixes: ['/media/'],
   providerTimeoutMs: 10_000,
@@ -24,17 +33,24 @@ function splitList(text = '') {
 
 /** Reads the production configuration from the environment variables in `env`. */
 export function readConfig(env) {
+  const region = env.SERVER_REGION || DEFAULT_CONFIG.region;
   return {
     hashSecret: env.HASH_SECRET,
-    region: env.SERVER_REGION || DEFAULT_CONFIG.region,
+    region,
     scheduleRegion: env.SCHEDULE_REGION || DEFAULT_CONFIG.scheduleRegion,
     secretNames: [
       'HASH_SECRET',
       ...(env.SMTP_USER ? ['SMTP_PASSWORD'] : []),
       ...splitList(env.PROVIDER_SECRETS),
     ],
+    functionsUrl: `https://${region}-${env.GCLOUD_PROJECT}.cloudfunctions.net`,
     linkBaseUrl: env.LINK_BASE_URL || null,
     webAppUrl: env.WEB_APP_URL || null,
+    androidAppUrl: env.ANDROID_APP_URL || null,
+    iosAppUrl: env.IOS_APP_URL || null,
+    applicationId: env.APPLICATION_ID || DEFAULT_CONFIG.applicationId,
+    androidCertFingerprints: splitList(env.ANDROID_CERT_FINGERPRINTS),
+    appleTeamId: env.APPLE_TEAM_ID || null,
     mediaPrefixes: [...DEFAULT_CONFIG.mediaPrefixes, ...splitList(env.MEDIA_URL_PREFIXES)],
     trustedProxyCount: Number(env.TRUSTED_PROXY_COUNT || 0),
   };

@@ -4,6 +4,7 @@ import { SETTINGS_PATH } from '../../functions/core/settings.js';
 import * as accountBuilders from './accountBuilders.js';
 import * as dealBuilders from './dealBuilders.js';
 import * as orderBuilders from './orderBuilders.js';
+import * as slashBuilders from './slashBuilders.js';
 
 /**
  * Returns the `shop` that tests arrange and inspect data through. Each builder becomes a method:
@@ -36,6 +37,7 @@ export function createShopDriver(server, settlePayment) {
     ...accountBuilders,
     ...dealBuilders,
     ...orderBuilders,
+    ...slashBuilders,
   })) {
     shop[name] = (...parameters) => builder(shop, ...parameters);
   }

@@ -21,7 +21,8 @@ function listRecentCampaigns(transaction) {
 async function checkCampaignIsFinal(transaction, campaign) {
   const phase = getCampaignPhase(campaign, transaction.now);
   if (phase === 'closed') return;
-  if (phase !== 'purchased') throw createRefusal('slashAlreadyStarted', { campaignId: campaign.id });
+  if (phase !== 'purchased')
+    throw createRefusal('slashAlreadyStarted', { campaignId: campaign.id });
   // Cancelling the order would reopen this campaign beside the new one.
   const order = await transaction.get(`orders/${campaign.orderId}`);
   if (UNDELIVERED_ORDER_STATUSES.includes(order.status)) throw createRefusal('slashOrderOpen');

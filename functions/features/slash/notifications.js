@@ -54,7 +54,10 @@ export function describeSlashExpired(campaign) {
 
 export function describeSlashLapsed(campaign) {
   return createNotification('slashLapsed', campaign, {
-    en: { title: 'Your slash has ended', body: `${campaign.title} is no longer set aside for you.` },
+    en: {
+      title: 'Your slash has ended',
+      body: `${campaign.title} is no longer set aside for you.`,
+    },
     sw: { title: 'Muda wa kununua umeisha', body: `Hatukuwekei tena ${campaign.title}.` },
   });
 }

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useProfileSync } from '../../hooks/useProfileSync';
 import { getErrorMessage, subscribeToErrors } from '../../lib/errors';
+import { useLinkCopyToast } from '../links/useLinkCopyToast';
 import { showToast } from '../ui/showToast';
 
 function showErrorToast(error) {
@@ -12,5 +13,6 @@ function showErrorToast(error) {
 export default function AppListeners() {
   useEffect(() => subscribeToErrors(showErrorToast), []);
   useProfileSync();
+  useLinkCopyToast();
   return null;
 }
