@@ -18,14 +18,6 @@ export function getDealStatus({ startAt, endAt }, now) {
   return now < startAt ? 'scheduled' : 'live';
 }
 
-/** Returns the first time after `now` at which one of `deals` starts or ends, or null. */
-export function getNextStatusChange(deals, now) {
-  const times = deals
-    .flatMap(({ startAt, endAt }) => [startAt, endAt])
-    .filter((time) => time > now);
-  return times.length > 0 ? Math.min(...times) : null;
-}
-
 /** Returns the first window of `schedule` that ends after `time`, or null. */
 export function findNextWindow({ startAt, endAt, repeatDaily, repeatUntil }, time) {
   const dayCount = repeatDaily ? Math.max(0, Math.floor((time - endAt) / DAY_MS) + 1) : 0;

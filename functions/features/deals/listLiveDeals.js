@@ -4,12 +4,13 @@ import { buildSaleCards, buildVoucherCards } from './dealCards.js';
 import { queryDeals, readPage } from './dealQueries.js';
 
 const MAX_PAGES_SCANNED = 4;
+const NEXT_PAGE_SIZE = 20;
 const CARD_BUILDERS = { flashSales: buildSaleCards, vouchers: buildVoucherCards };
 
 /** Page sizes of the live and upcoming lists, and how far ahead the upcoming ones look. */
 const HOME_LIMITS = { saleCount: 8, voucherCount: 3, upcomingCount: 8, horizonMs: HOUR_MS };
 const DEALS_TAB_LIMITS = {
-  saleCount: 13,
+  saleCount: 7,
   voucherCount: 20,
   upcomingCount: 12,
   horizonMs: DEAL_LEAD_TIME_MS,
@@ -67,5 +68,5 @@ export async function listLiveDeals(context) {
 /** Pages through live flash sales. The first page also has upcoming sales and the vouchers. */
 export function listDeals(context, { cursor }) {
   if (!cursor) return listFirstPage(context, DEALS_TAB_LIMITS);
-  return listLiveCards(context, 'flashSales', { pageSize: DEALS_TAB_LIMITS.saleCount, cursor });
+  return listLiveCards(context, 'flashSales', { pageSize: NEXT_PAGE_SIZE, cursor });
 }

@@ -1,0 +1,9 @@
+import { callServer } from './server';
+
+const STOP_CALLS = { flashSales: 'stopFlashSale', vouchers: 'stopVoucher' };
+
+export const listDeals = (cursor) => callServer('listDeals', { cursor });
+export const listOperatorDeals = (input) => callServer('listOperatorDeals', input);
+export const saveFlashSale = (sale) => callServer('saveFlashSale', sale);
+export const saveVoucher = (voucher) => callServer('saveVoucher', voucher);
+export const stopDeal = ({ type, id }) => callServer(STOP_CALLS[type], { id });
