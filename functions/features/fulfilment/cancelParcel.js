@@ -1,12 +1,14 @@
+import { findCancellationProblem } from '@fyeka/domain/fulfilment';
 import { getCancelReasons, isUnshipped } from '@fyeka/domain/orderStatus';
 import { isOperator } from '../../core/callable.js';
-import { createRefusal } from '../../core/refusal.js';
+import { createRefusal, throwIfProblem } from '../../core/refusal.js';
 import { cancelParcels } from '../orders/cancelParcels.js';
 import { loadOrder } from '../orders/orderState.js';
 import { runParcelTransaction } from '../orders/runParcelTransaction.js';
 
 /** Cancels an unshipped parcel, or closes a shipped one as lost or refused. */
 export function cancelParcel(context, { parcelId, reason, note, restock }) {
+  throwIfProblem(findCancellationProblem({ reason, note }));
   const { caller } = context;
   const isAccessible = (parcel) => parcel.sellerId === caller.id || isOperator(caller);
 
@@ -20,6 +22,7 @@ export function cancelParcel(context, { parcelId, reason, note, restock }) {
       actor: parcel.sellerId === caller.id ? 'seller' : 'operator',
       reason,
       note,
+      causeParcelId: parcel.id,
       restock: isUnshipped(parcel) || restock,
     });
   });

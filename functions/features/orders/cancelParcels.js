@@ -7,6 +7,8 @@ import { addVoucherUses } from '../voucherUses/voucherUses.js';
 import { describeCancellationForBuyer, describeCancellationForSeller } from './notifications.js';
 import { loadOrder, refreshOrder, transitionParcel } from './orderState.js';
 
+const INDIRECT_CANCELLATION = { actor: 'system', reason: 'otherParcel', note: '' };
+
 /** Turns the money paid for `parcels` into one refund due, and returns its amount. */
 function refundParcels(transaction, { order, payment }, parcels) {
   const isPrepaid = order.paymentMethod !== 'cod' && order.confirmedAt;
@@ -31,17 +33,19 @@ function refundParcels(transaction, { order, payment }, parcels) {
  * @param {'buyer' | 'seller' | 'operator' | 'system'} options.actor
  * @param {string} options.reason A code, such as 'unpaid', 'outOfStock', 'lost' or 'refused'.
  * @param {boolean} [options.restock] False for shipped goods that do not come back.
+ * @param {string} [options.causeParcelId] The only parcel that `reason` and `note` describe.
  */
 export async function cancelParcels(transaction, parcels, options) {
-  const { actor, reason, note = '', restock = true } = options;
-  const cancellation = { actor, reason, note };
+  const { actor, reason, note = '', restock = true, causeParcelId } = options;
   const { order, payment } = await loadOrder(transaction, parcels[0].orderId);
 
   for (const parcel of parcels) {
+    const isIndirect = causeParcelId && parcel.id !== causeParcelId;
+    const cancellation = isIndirect ? INDIRECT_CANCELLATION : { actor, reason, note };
     transitionParcel(transaction, parcel, 'cancelled', { cancellation });
     await releaseParcelStock(transaction, parcel, { restock });
     if (parcel.confirmedAt && actor !== 'seller') {
-      notifyProfile(transaction, parcel.sellerId, describeCancellationForSeller(parcel));
+      notifyProfile(transaction, parcel.sellerId, describeCancellationForSeller(parcel, reason));
     }
   }
   const refundAmount = refundParcels(transaction, { order, payment }, parcels);

@@ -1,3 +1,4 @@
+import { sumBy } from '@fyeka/domain/collections';
 import { notifyProfile } from '../inbox/notifyProfile.js';
 import { takeOrderStock } from '../stock/orderStock.js';
 import { describeNewParcel, describeOrderConfirmed } from './notifications.js';
@@ -9,7 +10,9 @@ export async function confirmOrder(transaction, orderId) {
   const confirmedAt = transaction.now;
   await takeOrderStock(transaction, order);
   for (const parcel of parcels) {
-    transitionParcel(transaction, parcel, 'confirmed', { confirmedAt });
+    // Stored on the parcel because an aggregation query cannot sum over `lines`.
+    const salesAmount = sumBy(parcel.lines, (line) => line.sellerAmount);
+    transitionParcel(transaction, parcel, 'confirmed', { confirmedAt, salesAmount });
     notifyProfile(transaction, parcel.sellerId, describeNewParcel(parcel));
   }
   transaction.update(`orders/${orderId}`, { confirmedAt, paymentDeadline: null });

@@ -29,16 +29,31 @@ export function describeNewParcel(parcel) {
   };
 }
 
-export function describeCancellationForSeller(parcel) {
+function getSellerCancellationText(parcel, reason) {
   const number = formatCode(parcel.orderNumber);
+  if (parcel.status !== 'shipped') {
+    return {
+      en: { title: 'Order cancelled', body: `Order ${number} was cancelled. Do not ship it.` },
+      sw: { title: 'Oda imeghairiwa', body: `Oda ${number} imeghairiwa. Usiitume.` },
+    };
+  }
+  const cause =
+    reason === 'lost'
+      ? { en: 'was lost on the way', sw: 'kimepotea njiani' }
+      : { en: 'was refused by the buyer', sw: 'kimekataliwa na mteja' };
+  return {
+    en: { title: 'Parcel closed', body: `The parcel of order ${number} ${cause.en}.` },
+    sw: { title: 'Kifurushi kimefungwa', body: `Kifurushi cha oda ${number} ${cause.sw}.` },
+  };
+}
+
+/** Takes `parcel` as it was before the cancellation. */
+export function describeCancellationForSeller(parcel, reason) {
   return {
     kind: 'parcelCancelled',
     topic: 'orders',
     link: `/seller/parcel/${parcel.id}`,
-    text: {
-      en: { title: 'Order cancelled', body: `Order ${number} was cancelled. Do not ship it.` },
-      sw: { title: 'Oda imeghairiwa', body: `Oda ${number} imeghairiwa. Usiitume.` },
-    },
+    text: getSellerCancellationText(parcel, reason),
   };
 }
 

@@ -22,8 +22,9 @@ export function transitionParcel(transaction, parcel, status, changes = {}) {
   if (!canTransitionParcel(parcel, status)) {
     throw createRefusal('parcelStatusChanged', { status: parcel.status });
   }
-  const timeline = [...parcel.timeline, { status, at: transaction.now }];
-  transaction.update(`parcels/${parcel.id}`, { ...changes, status, timeline });
+  const statusChangedAt = transaction.now;
+  const timeline = [...parcel.timeline, { status, at: statusChangedAt }];
+  transaction.update(`parcels/${parcel.id}`, { ...changes, status, statusChangedAt, timeline });
 }
 
 /**

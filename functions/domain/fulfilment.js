@@ -1,0 +1,38 @@
+import { sumBy } from './collections.js';
+import { MAX_NOTE_LENGTH, MAX_REFERENCE_LENGTH } from './limits.js';
+import { getKeptAmount } from './lineAmounts.js';
+import { findTextProblem } from './validation.js';
+
+export function findShipmentProblem({ carrier = '', waybill = '' }) {
+  const rules = { maxLength: MAX_REFERENCE_LENGTH, isRequired: false };
+  return findTextProblem('carrier', carrier, rules) ?? findTextProblem('waybill', waybill, rules);
+}
+
+/** The reason 'other' tells the buyer nothing, so it requires a `note`. */
+export function findCancellationProblem({ reason, note }) {
+  if (!reason) return { reason: 'cancelReasonRequired', field: 'reason' };
+  return findTextProblem('note', note, {
+    maxLength: MAX_NOTE_LENGTH,
+    isRequired: reason === 'other',
+  });
+}
+
+/** Returns the cash that the buyer has yet to pay on delivery of `parcel`. */
+export function getCashDue(parcel) {
+  const isUndelivered = parcel.status === 'confirmed' || parcel.status === 'shipped';
+  return parcel.isCash && isUndelivered ? parcel.total : 0;
+}
+
+/** Returns what the seller earns from `parcel`, after returns and the platform's fee. */
+export function getParcelEarnings({ lines, deliveryFee }) {
+  const sellerAmount = sumBy(lines, (line) => line.sellerAmount);
+  const keptAmount = sumBy(lines, (line) => getKeptAmount(line, 'sellerAmount'));
+  const platformFee = sumBy(lines, (line) => getKeptAmount(line, 'platformFee'));
+  return {
+    goodsAmount: sellerAmount - deliveryFee,
+    subsidyAmount: sellerAmount - sumBy(lines, (line) => line.paidAmount),
+    returnedAmount: sellerAmount - keptAmount,
+    platformFee,
+    netAmount: keptAmount - platformFee,
+  };
+}

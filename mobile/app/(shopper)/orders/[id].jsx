@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import RequireAccount from '../../../components/account/RequireAccount';
+import OrderScreen from '../../../components/orders/OrderScreen';
+
+export default function OrderRoute() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  return (
+    <RequireAccount title={t('orders.detailTitle')}>
+      <OrderScreen orderId={id} />
+    </RequireAccount>
+  );
+}

@@ -1,0 +1,65 @@
+import { normalizeCode } from '@fyeka/domain/text';
+
+import { countDocuments } from './firestore';
+import { callServer } from './server';
+
+export const PARCEL_QUEUES = [
+  'confirmed',
+  'shipped',
+  'placed',
+  'delivered',
+  'returned',
+  'cancelled',
+];
+
+// Firestore bills a count of up to 1,000 documents as one read.
+export const MAX_QUEUE_COUNT = 1000;
+
+const OLDEST_FIRST_QUEUES = ['confirmed', 'shipped'];
+// Sorts after every character of an order number, which makes a range query a prefix match.
+const PREFIX_RANGE_END = '\uF8FF';
+
+export function describeParcelQueue(uid, status, limit) {
+  return {
+    collection: 'parcels',
+    where: [
+      ['sellerId', '==', uid],
+      ['status', '==', status],
+    ],
+    orderBy: [['createdAt', OLDEST_FIRST_QUEUES.includes(status) ? 'asc' : 'desc']],
+    limit,
+  };
+}
+
+/** Matches the seller's parcels, in any status, whose order number starts with `searchText`. */
+export function describeParcelSearch(uid, searchText) {
+  const prefix = normalizeCode(searchText).replace(/^#/, '');
+  return {
+    collection: 'parcels',
+    where: [
+      ['sellerId', '==', uid],
+      ['orderNumber', '>=', prefix],
+      ['orderNumber', '<', prefix + PREFIX_RANGE_END],
+    ],
+    orderBy: [['orderNumber', 'asc']],
+  };
+}
+
+export function describeRequestedReturns(uid, limit) {
+  return {
+    collection: 'returns',
+    where: [
+      ['sellerId', '==', uid],
+      ['status', '==', 'requested'],
+    ],
+    orderBy: [['createdAt', 'asc']],
+    limit,
+  };
+}
+
+export const countParcels = (uid, status) =>
+  countDocuments(describeParcelQueue(uid, status, MAX_QUEUE_COUNT));
+export const getSellerSummary = () => callServer('getSellerSummary');
+export const shipParcels = (input) => callServer('shipParcels', input);
+export const markDelivered = (input) => callServer('markDelivered', input);
+export const cancelParcel = (input) => callServer('cancelParcel', input);

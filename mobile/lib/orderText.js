@@ -1,0 +1,37 @@
+import { formatMoney } from '@fyeka/domain/money';
+import { getOrderAmounts, hasReceipt } from '@fyeka/domain/orderAmounts';
+import { t } from 'i18next';
+
+export function formatLineTitle({ title, variantName }) {
+  return variantName ? `${title} (${variantName})` : title;
+}
+
+export function formatDeliveryAddress({ street, district, region }) {
+  return [street, district, region].filter(Boolean).join(', ');
+}
+
+/** Joins the non-empty `parts` with middle dots. */
+export function joinDetails(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the rows `{ name, label, value, isStrong }` of an order's totals, for screen and receipt. */
+export function listTotalRows(order, parcels) {
+  const { paidAmount, cashDue, waivedAmount } = getOrderAmounts(order, parcels);
+  const isPaidInFull = hasReceipt(order, parcels) && paidAmount === order.total;
+  const rows = [
+    { name: 'subtotal', amount: order.subtotal },
+    order.discount > 0 && { name: 'voucher', amount: -order.discount },
+    { name: 'delivery', amount: order.deliveryFee },
+    !isPaidInFull && { name: 'total', amount: order.total, isStrong: true },
+    waivedAmount > 0 && { name: 'waived', amount: -waivedAmount },
+    hasReceipt(order, parcels) && { name: 'paid', amount: paidAmount, isStrong: true },
+    cashDue > 0 && { name: 'cashDue', amount: cashDue, isStrong: true },
+  ];
+  return rows.filter(Boolean).map(({ name, amount, isStrong }) => ({
+    name,
+    label: t(`orders.totals.${name}`),
+    value: formatMoney(amount),
+    isStrong,
+  }));
+}
