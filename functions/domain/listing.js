@@ -1,4 +1,4 @@
-import { MAX_LINE_QTY, MAX_STOCK, MAX_UNIT_PRICE } from './limits.js';
+import { MAX_LINE_QTY, MAX_NOTE_LENGTH, MAX_STOCK, MAX_UNIT_PRICE } from './limits.js';
 import { sanitizeInput } from './text.js';
 import { findRangeProblem, findTextProblem } from './validation.js';
 
@@ -22,6 +22,7 @@ export const MAX_TIERS = 5;
 export const MAX_VARIANTS = 50;
 export const MAX_VARIANT_NAME_LENGTH = 40;
 export const LOW_STOCK_THRESHOLD = 5;
+export const LISTING_FILTERS = ['all', 'active', 'lowStock', 'hidden'];
 
 const PRICE_RANGE = { min: 1, max: MAX_UNIT_PRICE };
 const STOCK_RANGE = { min: 0, max: MAX_STOCK };
@@ -81,4 +82,16 @@ export function findListingProblems(listing) {
     findRangeProblem('stock', listing.stock ?? 0, STOCK_RANGE),
     ...findVariantProblems(listing.variants ?? []),
   ].filter(Boolean);
+}
+
+/** Checks adding `difference` to the stock of a product or variant. Held units cannot be removed. */
+export function findStockChangeProblem(field, { stock, reserved }, difference) {
+  if (stock + difference > MAX_STOCK) return { reason: 'stockTooHigh', field, max: MAX_STOCK };
+  if (stock + difference >= reserved) return null;
+  if (reserved === 0) return { reason: 'stockBelowZero', field, stock };
+  return { reason: 'stockRemovalHeld', field, reserved, available: stock - reserved };
+}
+
+export function findHideReasonProblem(reason) {
+  return findTextProblem('reason', reason, { maxLength: MAX_NOTE_LENGTH });
 }

@@ -1,8 +1,18 @@
 import { MAX_NAME_LENGTH } from './limits.js';
-import { findTextProblem } from './validation.js';
+import { parsePhone } from './phone.js';
+import { REGIONS } from './regions.js';
+import { findParseProblem, findTextProblem } from './validation.js';
 
 export function findStoreNameProblem(name) {
   return findTextProblem('name', name, { maxLength: MAX_NAME_LENGTH });
+}
+
+export function findStoreProblems({ name, region, phone }) {
+  return [
+    findStoreNameProblem(name),
+    REGIONS.includes(region) ? null : { reason: 'required', field: 'region' },
+    findParseProblem('phone', parsePhone(phone)),
+  ].filter(Boolean);
 }
 
 /** Returns what the platform owes a store in all; it is negative when the store owes. */

@@ -1,4 +1,5 @@
 import { getMatchKey } from '@fyeka/domain/listing';
+import { getSearchKeys } from './searchKeys.js';
 
 /** Returns the initial values of every product field that a new listing may leave out. */
 export function getProductDefaults(storeId, now) {
@@ -20,12 +21,17 @@ export function getProductDefaults(storeId, now) {
     flashWindows: [],
     active: true,
     hiddenBy: null,
+    moderation: null,
     deleted: false,
     createdAt: now,
   };
 }
 
-/** Returns the keys by which an import or a look-up matches `listing`. */
+/** Returns the keys by which an import or the seller's search matches `listing`. */
 export function getMatchKeys({ title, sku }) {
-  return { titleKey: getMatchKey(title), skuKey: sku ? getMatchKey(sku) : null };
+  return {
+    titleKey: getMatchKey(title),
+    skuKey: sku ? getMatchKey(sku) : null,
+    searchKeys: getSearchKeys({ title, sku }),
+  };
 }

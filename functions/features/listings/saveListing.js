@@ -1,18 +1,24 @@
+import { isDefaultCategory } from '@fyeka/domain/categories';
 import { findListingProblems } from '@fyeka/domain/listing';
 import { deriveId, generateId } from '../../core/ids.js';
 import { checkMediaUrls } from '../../core/mediaUrls.js';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
-import { listCategories } from '../categories/listCategories.js';
+import { markCoverPhoto, replacePhotos } from '../media/photoReferences.js';
 import { getMatchKeys, getProductDefaults } from './productRecord.js';
+import { runListingTransaction } from './runListingTransaction.js';
 import { findSaleConflict } from './saleConflict.js';
 import { applyVariantEdit } from './variantStock.js';
 
-async function checkCategory(db, categoryId) {
-  const categories = await listCategories(db);
-  if (!categories.some(({ id }) => id === categoryId)) {
-    throw createRefusal('categoryUnknown', { field: 'categoryId' });
-  }
+async function checkCategory(transaction, categoryId) {
+  if (isDefaultCategory(categoryId) || (await transaction.get(`categories/${categoryId}`))) return;
+  throw createRefusal('categoryUnknown', { field: 'categoryId' });
+}
+
+async function savePhotos(transaction, previousUrls, urls) {
+  await replacePhotos(transaction, { previousUrls, urls, field: 'images' });
+  const [coverUrl] = urls;
+  if (coverUrl && coverUrl !== previousUrls[0]) await markCoverPhoto(transaction, coverUrl);
 }
 
 async function checkSkuIsUnique(transaction, { storeId, skuKey }) {
@@ -25,7 +31,7 @@ async function checkSkuIsUnique(transaction, { storeId, skuKey }) {
   if (otherProduct) throw createRefusal('skuTaken', { field: 'sku', title: otherProduct.title });
 }
 
-async function writeListing(transaction, path, baseProduct, { variants, ...fields }) {
+async function writeListing(transaction, baseProduct, { variants, ...fields }) {
   const listing = { ...baseProduct, ...fields, variants: variants ?? baseProduct.variants };
   throwIfProblem(findListingProblems(listing)[0]);
   const product = {
@@ -37,30 +43,39 @@ async function writeListing(transaction, path, baseProduct, { variants, ...field
   if (product.skuKey && product.skuKey !== baseProduct.skuKey) {
     await checkSkuIsUnique(transaction, product);
   }
-  transaction.set(path, product);
+  await checkCategory(transaction, product.categoryId);
+  await savePhotos(transaction, baseProduct.images, product.images);
+  transaction.set(`products/${product.id}`, product);
+}
+
+async function createListing(context, { requestId, stock, fields }) {
+  const { storeId } = context.caller;
+  // The content is part of the id, so a retry that was edited first is not dropped as a repeat.
+  const productId = requestId ? deriveId(storeId, requestId, stock, fields) : generateId();
+  const path = `products/${productId}`;
+
+  async function writeNewListing(transaction) {
+    const isRepeatedRequest = requestId && (await transaction.get(path));
+    if (isRepeatedRequest) return;
+    const baseProduct = {
+      ...getProductDefaults(storeId, context.now),
+      id: productId,
+      stock: fields.variants?.length ? 0 : stock,
+    };
+    await writeListing(transaction, baseProduct, fields);
+  }
+
+  await runTransaction(context, writeNewListing, { queueKeys: [path] });
+  return { productId };
 }
 
 /** Creates a listing or, with `productId`, edits one. `stock` applies only to a new listing. */
 export async function saveListing(context, { productId, requestId, stock = 0, ...fields }) {
-  const { storeId } = context.caller;
   checkMediaUrls(context.config, fields.images, 'images');
-  await checkCategory(context.db, fields.categoryId);
-  const id = productId ?? (requestId ? deriveId(storeId, requestId) : generateId());
-  const path = `products/${id}`;
+  if (!productId) return createListing(context, { requestId, stock, fields });
 
-  async function createListing(transaction) {
-    const isRepeatedRequest = requestId && (await transaction.get(path));
-    if (isRepeatedRequest) return;
-    const initialStock = fields.variants?.length ? 0 : stock;
-    const baseProduct = { ...getProductDefaults(storeId, context.now), stock: initialStock };
-    await writeListing(transaction, path, baseProduct, fields);
-  }
-
-  async function editListing(transaction) {
-    const isEditable = (product) => product.storeId === storeId && !product.deleted;
-    await writeListing(transaction, path, await transaction.getRequired(path, isEditable), fields);
-  }
-
-  await runTransaction(context, productId ? editListing : createListing, { queueKeys: [path] });
-  return { productId: id };
+  await runListingTransaction(context, productId, (transaction, product) =>
+    writeListing(transaction, product, fields),
+  );
+  return { productId };
 }

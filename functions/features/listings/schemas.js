@@ -1,4 +1,5 @@
 import {
+  LISTING_FILTERS,
   MAX_DESCRIPTION_LENGTH,
   MAX_LISTING_PHOTOS,
   MAX_SKU_LENGTH,
@@ -10,7 +11,7 @@ import {
 } from '@fyeka/domain/listing';
 import { z } from 'zod';
 import { mediaUrlSchema } from '../../core/mediaUrls.js';
-import { createTextSchema, idSchema, requestIdSchema } from '../../core/schemas.js';
+import { createTextSchema, idSchema, noteSchema, requestIdSchema } from '../../core/schemas.js';
 
 const tierSchema = z.strictObject({ minQty: z.int(), unitPrice: z.int() });
 
@@ -35,4 +36,30 @@ export const saveListingSchema = z.strictObject({
   unit: z.enum(SELLING_UNITS).optional(),
   wholesaleOnly: z.boolean().optional(),
   variants: z.array(variantSchema).max(MAX_VARIANTS).optional(),
+});
+
+const stockChangeSchema = z.strictObject({ variantId: idSchema.nullish(), difference: z.int() });
+
+export const adjustStockSchema = z.strictObject({
+  productId: idSchema,
+  requestId: requestIdSchema,
+  changes: z.array(stockChangeSchema).min(1).max(MAX_VARIANTS),
+});
+
+export const setListingHiddenSchema = z.strictObject({
+  productId: idSchema,
+  isHidden: z.boolean(),
+});
+
+export const moderateListingSchema = setListingHiddenSchema.extend({
+  reason: noteSchema.optional(),
+});
+
+export const deleteListingSchema = z.strictObject({ productId: idSchema });
+
+export const listStoreListingsSchema = z.strictObject({
+  storeId: idSchema,
+  text: createTextSchema(MAX_TITLE_LENGTH).default(''),
+  filter: z.enum(LISTING_FILTERS).default('all'),
+  cursor: z.tuple([z.int(), idSchema]).nullish(),
 });

@@ -1,5 +1,6 @@
 import { MAX_NAME_LENGTH } from '@fyeka/domain/limits';
 import { z } from 'zod';
+import { mediaUrlSchema } from '../../core/mediaUrls.js';
 import { createTextSchema, idSchema, phoneSchema, regionSchema } from '../../core/schemas.js';
 
 export const applyForStoreSchema = z.strictObject({
@@ -13,4 +14,9 @@ export const reviewStoreSchema = z.strictObject({
   status: z.enum(['active', 'suspended']),
   isOfficial: z.boolean().optional(),
   brand: createTextSchema(MAX_NAME_LENGTH).nullish(),
+});
+
+export const saveStoreSchema = applyForStoreSchema.extend({
+  logo: mediaUrlSchema.nullable(),
+  banner: mediaUrlSchema.nullable(),
 });
