@@ -1,0 +1,99 @@
+import { readFileSync } from 'node:fs';
+import MiniSearch from 'minisearch';
+import { splitTerms } from './terms.js';
+
+/**
+ * One thing that a query asks for: a word, or a phrase of the synonym list.
+ * @typedef {object} Concept
+ * @property {string[]} terms As typed.
+ * @property {string[][]} synonyms The terms of each equivalent phrase.
+ * @property {object[]} typoQueries MiniSearch queries for what `terms` may be a misspelling of.
+ */
+
+const MAX_CONCEPTS = 12;
+const MIN_TYPO_LENGTH = 4;
+
+const { stopWords, groups } = JSON.parse(
+  readFileSync(new URL('synonyms.json', import.meta.url), 'utf8'),
+);
+
+function removeStopWords(terms) {
+  return terms.filter((term) => !stopWords.includes(term));
+}
+
+function indexSynonyms() {
+  const synonyms = new Map();
+  for (const group of groups) {
+    const phrases = group.map(splitTerms);
+    for (const phrase of phrases) {
+      const key = phrase.join(' ');
+      const others = phrases.filter((other) => other !== phrase).map(removeStopWords);
+      synonyms.set(key, [...(synonyms.get(key) ?? []), ...others]);
+    }
+  }
+  return synonyms;
+}
+
+const synonymsByPhrase = indexSynonyms();
+const phrases = [...synonymsByPhrase.keys()];
+const maxPhraseLength = Math.max(...phrases.map((phrase) => phrase.split(' ').length));
+const synonymWordIndex = new MiniSearch({ fields: ['id'] });
+synonymWordIndex.addAll(phrases.filter((phrase) => !phrase.includes(' ')).map((id) => ({ id })));
+
+// MiniSearch counts two swapped letters as two edits, so each swap is searched as its own word.
+function listTranspositions(term) {
+  return Array.from(
+    { length: term.length - 1 },
+    (_, index) => term.slice(0, index) + term[index + 1] + term[index] + term.slice(index + 2),
+  );
+}
+
+export function createPhraseQuery(terms) {
+  return { combineWith: 'AND', queries: terms };
+}
+
+function listTypoQueries(term) {
+  if (term.length < MIN_TYPO_LENGTH || /\d/.test(term)) return [];
+  const spellings = [{ queries: [term], fuzzy: 1 }, ...listTranspositions(term)];
+  // A misspelt word also finds the synonyms of the correct one: "viato" finds shoes.
+  const corrections = synonymWordIndex.search({ combineWith: 'OR', queries: spellings });
+  const synonyms = corrections.flatMap(({ id }) => synonymsByPhrase.get(id));
+  return [...spellings, ...synonyms.map(createPhraseQuery)];
+}
+
+function listSingulars(terms) {
+  const singular = terms.at(-1).match(/^(\p{L}{2,}[^s])s$/u)?.[1];
+  return singular ? [terms.with(-1, singular)] : [];
+}
+
+function createConcept(phrase) {
+  const singulars = listSingulars(phrase);
+  const synonyms = [phrase, ...singulars].flatMap(
+    (terms) => synonymsByPhrase.get(terms.join(' ')) ?? [],
+  );
+  return {
+    terms: phrase.length > 1 ? removeStopWords(phrase) : phrase,
+    synonyms: [...singulars, ...synonyms],
+    // A word of the synonym list is spelt correctly: "rice" must not find "mice".
+    typoQueries: synonyms.length > 0 ? [] : listTypoQueries(phrase[0]),
+  };
+}
+
+/** Returns the longest phrase of the synonym list that `terms` starts with, or the first term. */
+function findLeadingPhrase(terms) {
+  const phrase = terms.slice(0, maxPhraseLength);
+  while (phrase.length > 1 && !synonymsByPhrase.has(phrase.join(' '))) phrase.pop();
+  return phrase;
+}
+
+/** @returns {Concept[]} */
+export function parseQuery(text) {
+  const terms = splitTerms(text);
+  const queryPhrases = [];
+  while (terms.length > 0) queryPhrases.push(terms.splice(0, findLeadingPhrase(terms).length));
+
+  // A stop word on its own may be the start of a word, as "cha" is of "charger".
+  const contentPhrases = queryPhrases.filter((phrase) => removeStopWords(phrase).length > 0);
+  const searchedPhrases = contentPhrases.length > 0 ? contentPhrases : queryPhrases;
+  return searchedPhrases.slice(0, MAX_CONCEPTS).map(createConcept);
+}
