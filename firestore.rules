@@ -75,8 +75,9 @@ service cloud.firestore {
         allow read: if isUser(profileId);
         allow delete: if isActiveUser(profileId);
         allow create, update: if isActiveUser(profileId)
-          && hasExactly(['id', 'createdAt'])
+          && hasExactly(['id', 'categoryId', 'createdAt'])
           && isId(productId)
+          && isId(request.resource.data.categoryId)
           && request.resource.data.id == productId
           && request.resource.data.createdAt is int;
       }

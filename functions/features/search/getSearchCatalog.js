@@ -33,7 +33,7 @@ async function loadLiveSales({ db, now }, catalog) {
 
 /** Returns this instance's catalogue, at most CHANGES_MAX_AGE_MS behind the database. */
 export function getSearchCatalog(context) {
-  const { db, now, queue, instanceCache } = context;
+  const { db, queue, instanceCache } = context;
   // Concurrent requests wait for one load or refresh instead of each running its own.
   return queue.runExclusive([CACHE_KEY], async () => {
     let state = instanceCache.get(CACHE_KEY);
