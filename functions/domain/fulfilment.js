@@ -17,10 +17,13 @@ export function findCancellationProblem({ reason, note }) {
   });
 }
 
+export function isAwaitingDelivery({ status }) {
+  return status === 'confirmed' || status === 'shipped';
+}
+
 /** Returns the cash that the buyer has yet to pay on delivery of `parcel`. */
 export function getCashDue(parcel) {
-  const isUndelivered = parcel.status === 'confirmed' || parcel.status === 'shipped';
-  return parcel.isCash && isUndelivered ? parcel.total : 0;
+  return parcel.isCash && isAwaitingDelivery(parcel) ? parcel.total : 0;
 }
 
 /** Returns what the seller earns from `parcel`, after returns and the platform's fee. */
@@ -30,7 +33,7 @@ export function getParcelEarnings({ lines, deliveryFee }) {
   const platformFee = sumBy(lines, (line) => getKeptAmount(line, 'platformFee'));
   return {
     goodsAmount: sellerAmount - deliveryFee,
-    subsidyAmount: sellerAmount - sumBy(lines, (line) => line.paidAmount),
+    subsidyAmount: keptAmount - sumBy(lines, (line) => getKeptAmount(line, 'paidAmount')),
     returnedAmount: sellerAmount - keptAmount,
     platformFee,
     netAmount: keptAmount - platformFee,

@@ -1,6 +1,8 @@
-import { keepPreviousData, useQueries } from '@tanstack/react-query';
 import { MAX_PARCELS_PER_SHIPMENT } from '@fyeka/domain/limits';
+import { keepPreviousData, useQueries, useQueryClient } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
+import { combineQueries } from '../lib/combineQueries';
 import {
   cancelParcel,
   countParcels,
@@ -19,18 +21,24 @@ import { useServerQuery } from './useServerQuery';
 
 const TASK_PREVIEW_COUNT = 3;
 
+/** Refetched whenever its tab regains focus, because the other tabs change stock and balance. */
 export function useSellerSummary() {
+  const isFocused = useIsFocused();
   const { uid } = useAccount();
-  return useServerQuery(['parcels', 'summary', uid], getSellerSummary, { persist: 'private' });
+  return useServerQuery(['parcels', 'summary', uid], getSellerSummary, {
+    persist: 'private',
+    staleTime: 0,
+    enabled: isFocused,
+  });
 }
 
-/** Live queries for the oldest few parcels to ship and returns to decide. */
+/** A live query for the oldest few parcels to ship and returns to decide. */
 export function useSellerTasks() {
   const { uid } = useAccount();
-  return {
+  return combineQueries({
     parcels: useLiveList(uid && describeParcelQueue(uid, 'confirmed', TASK_PREVIEW_COUNT)),
     returns: useLiveList(uid && describeRequestedReturns(uid, TASK_PREVIEW_COUNT)),
-  };
+  });
 }
 
 /** The queue of `status`, or the matches of `searchText`. A selection loads a whole shipment. */
@@ -55,6 +63,12 @@ export function useParcelCounts(statuses) {
     })),
   });
   return Object.fromEntries(statuses.map((status, index) => [status, results[index].data]));
+}
+
+/** Returns a function that refetches the seller's queues, counts and summary. */
+export function useRefreshParcels() {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({ queryKey: ['parcels'] });
 }
 
 export const useShipParcels = () => useAction(shipParcels, { invalidates: [['parcels']] });

@@ -1,3 +1,4 @@
+import { combineQueries } from '../lib/combineQueries';
 import {
   cancelOrder,
   confirmReceived,
@@ -18,32 +19,23 @@ export function useOrders(tab) {
   return usePagedList(uid && describeOrders(uid, tab), { staleTime: 0 });
 }
 
-function combineOrderDetail(order, parcels, refunds) {
-  if (order === null) return null;
-  if (!order || !parcels || !refunds) return undefined;
-  const getIndex = (parcel) => order.parcelIds.indexOf(parcel.id);
-  return {
-    order,
-    parcels: [...parcels].sort((first, second) => getIndex(first) - getIndex(second)),
-    refunds: [...refunds].sort((first, second) => first.createdAt - second.createdAt),
-  };
-}
+// A parcel's id is `<orderId>-<position>`.
+const getParcelPosition = (parcel) => Number(parcel.id.split('-').at(-1));
+
+const sortParcels = (parcels) =>
+  [...parcels].sort((first, second) => getParcelPosition(first) - getParcelPosition(second));
+
+const sortRefunds = (refunds) =>
+  [...refunds].sort((first, second) => first.createdAt - second.createdAt);
 
 /** A live query for the buyer's `{ order, parcels, refunds }`. */
 export function useOrderDetail(orderId) {
   const { uid } = useAccount();
-  const order = useLiveDocument('orders', orderId);
-  const parcels = useLiveList(uid && describeOrderParcels(uid, orderId));
-  const refunds = useLiveList(uid && describeOrderRefunds(uid, orderId));
-  const queries = [order, parcels, refunds];
-  const { fetchStatus, isError, error } = queries.find(({ data }) => data === undefined) ?? order;
-  return {
-    data: combineOrderDetail(order.data, parcels.data, refunds.data),
-    fetchStatus,
-    isError,
-    error,
-    refetch: () => Promise.all(queries.map((query) => query.refetch())),
-  };
+  return combineQueries({
+    order: useLiveDocument('orders', orderId),
+    parcels: useLiveList(uid && describeOrderParcels(uid, orderId), { select: sortParcels }),
+    refunds: useLiveList(uid && describeOrderRefunds(uid, orderId), { select: sortRefunds }),
+  });
 }
 
 export const useCancelOrder = (options) =>

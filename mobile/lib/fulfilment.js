@@ -13,7 +13,7 @@ export const PARCEL_QUEUES = [
 ];
 
 // Firestore bills a count of up to 1,000 documents as one read.
-export const MAX_QUEUE_COUNT = 1000;
+const MAX_QUEUE_COUNT = 1000;
 
 const OLDEST_FIRST_QUEUES = ['confirmed', 'shipped'];
 // Sorts after every character of an order number, which makes a range query a prefix match.
@@ -55,6 +55,10 @@ export function describeRequestedReturns(uid, limit) {
     orderBy: [['createdAt', 'asc']],
     limit,
   };
+}
+
+export function formatQueueCount(count) {
+  return count < MAX_QUEUE_COUNT ? String(count) : `${MAX_QUEUE_COUNT - 1}+`;
 }
 
 export const countParcels = (uid, status) =>

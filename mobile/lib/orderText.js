@@ -15,6 +15,10 @@ export function joinDetails(parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+export function formatShipment({ carrier, waybill }) {
+  return joinDetails([carrier, waybill && t('orders.timeline.waybill', { waybill })]);
+}
+
 /** Returns the rows `{ name, label, value, isStrong }` of an order's totals, for screen and receipt. */
 export function listTotalRows(order, parcels) {
   const { paidAmount, cashDue, waivedAmount } = getOrderAmounts(order, parcels);

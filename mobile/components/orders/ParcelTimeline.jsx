@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { formatShipment, joinDetails } from '../../lib/orderText';
 import Timeline from '../ui/Timeline';
 
 const DELIVERY_STATUSES = ['placed', 'confirmed', 'shipped', 'delivered'];
@@ -13,8 +13,9 @@ function getStepTitle(t, parcel, status) {
   return t(`orders.status.${status}`);
 }
 
-function listStepDetails(t, { carrier, waybill, cancellation }, status) {
-  if (status === 'shipped') return [carrier, waybill && t('orders.timeline.waybill', { waybill })];
+function listStepDetails(t, parcel, status) {
+  const { cancellation } = parcel;
+  if (status === 'shipped') return [formatShipment(parcel)];
   if (status === 'cancelled')
     return [t(`orders.cancelReason.${cancellation.reason}`), cancellation.note];
   return [];

@@ -3,19 +3,18 @@ import { formatCode } from '@fyeka/domain/text';
 import { t } from 'i18next';
 
 import { formatDate } from '../dates';
-import { formatDeliveryAddress, formatLineTitle, joinDetails } from '../orderText';
+import { formatDeliveryAddress, formatLineTitle, formatShipment, joinDetails } from '../orderText';
 import { renderDocument } from './renderDocument';
 
-/** Returns the slip that travels with a confirmed `parcel`, for `shareDocument`. */
+/** Returns the slip that travels with a `parcel` that awaits delivery, for `shareDocument`. */
 export function buildPackingSlip(parcel) {
-  const { address, carrier, waybill } = parcel;
+  const { address } = parcel;
   const number = formatCode(parcel.orderNumber);
-  const isCashDue = parcel.isCash && !parcel.deliveredAt;
   const sections = [
     {
       paragraphs: [
         joinDetails([parcel.storeName, formatDate(parcel.createdAt)]),
-        joinDetails([carrier, waybill && t('orders.timeline.waybill', { waybill })]),
+        formatShipment(parcel),
       ],
     },
     {
@@ -35,7 +34,7 @@ export function buildPackingSlip(parcel) {
       })),
     },
     {
-      heading: isCashDue
+      heading: parcel.isCash
         ? t('fulfilment.collectCash', { amount: parcel.total })
         : t('fulfilment.prepaid'),
     },

@@ -1,0 +1,123 @@
+import { isAwaitingDelivery } from '@fyeka/domain/fulfilment';
+import { getCancelReasons } from '@fyeka/domain/orderStatus';
+import { formatCode } from '@fyeka/domain/text';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { buildPackingSlip } from '../../lib/documents/packingSlip';
+import OfflineNotice from '../account/OfflineNotice';
+import CancelParcelSheet from '../orders/CancelParcelSheet';
+import DeliveryCard from '../orders/DeliveryCard';
+import OrderLineRow from '../orders/OrderLineRow';
+import ParcelTimeline from '../orders/ParcelTimeline';
+import ShareDocumentButton from '../orders/ShareDocumentButton';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Header from '../ui/Header';
+import Notice from '../ui/Notice';
+import QueryView from '../ui/QueryView';
+import Row from '../ui/Row';
+import Screen from '../ui/Screen';
+import Text from '../ui/Text';
+import CallBuyerButton from './CallBuyerButton';
+import EarningsCard from './EarningsCard';
+import NextStepButton from './NextStepButton';
+import ParcelStatusPill from './ParcelStatusPill';
+import ShipParcelsSheet from './ShipParcelsSheet';
+
+function PaymentNotice({ parcel }) {
+  const { t } = useTranslation();
+  if (parcel.status === 'placed')
+    return <Notice tone="waiting" icon="time-outline" title={t('fulfilment.unpaid')} />;
+  if (!isAwaitingDelivery(parcel)) return null;
+  return parcel.isCash ? (
+    <Notice
+      tone="waiting"
+      icon="cash-outline"
+      title={t('fulfilment.collectCash', { amount: parcel.total })}
+    />
+  ) : (
+    <Notice tone="success" icon="checkmark-circle-outline" title={t('fulfilment.prepaid')} />
+  );
+}
+
+function ParcelDetail({ parcel }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const { address, status } = parcel;
+  return (
+    <>
+      <OfflineNotice />
+      <PaymentNotice parcel={parcel} />
+      <Card gap="md">
+        <Row>
+          <Text flex variant="bodyStrong">
+            {t('fulfilment.productCount', { count: parcel.lines.length })}
+          </Text>
+          <ParcelStatusPill status={status} />
+        </Row>
+        {parcel.lines.map((line) => (
+          <OrderLineRow key={line.id} line={line} />
+        ))}
+        {isAwaitingDelivery(parcel) && (
+          <ShareDocumentButton
+            size="small"
+            label={t('fulfilment.slip.action')}
+            buildDocument={() => buildPackingSlip(parcel)}
+          />
+        )}
+      </Card>
+      <DeliveryCard buyerName={parcel.buyerName} address={address}>
+        {address.phone ? <CallBuyerButton phone={address.phone} /> : null}
+      </DeliveryCard>
+      <Card>
+        <ParcelTimeline parcel={parcel} />
+      </Card>
+      {status !== 'cancelled' && <EarningsCard parcel={parcel} />}
+      {getCancelReasons(parcel).length > 0 && (
+        <Button
+          variant="danger"
+          label={t(status === 'shipped' ? 'fulfilment.close.title' : 'fulfilment.cancel.title')}
+          disabled={!isOnline}
+          onPress={() => setIsCancelling(true)}
+        />
+      )}
+      <CancelParcelSheet
+        parcel={parcel}
+        visible={isCancelling}
+        onClose={() => setIsCancelling(false)}
+      />
+    </>
+  );
+}
+
+export default function SellerParcelScreen() {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams();
+  const query = useLiveDocument('parcels', id);
+  const [parcelsToShip, setParcelsToShip] = useState(null);
+  const parcel = query.data;
+  const title = parcel
+    ? t('orders.numberedTitle', { number: formatCode(parcel.orderNumber) })
+    : t('orders.detailTitle');
+
+  return (
+    <Screen
+      header={<Header title={title} fallbackHref="/seller/orders" />}
+      footer={
+        parcel &&
+        isAwaitingDelivery(parcel) && <NextStepButton parcel={parcel} onShip={setParcelsToShip} />
+      }
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query}>{() => <ParcelDetail parcel={parcel} />}</QueryView>
+      {parcelsToShip && (
+        <ShipParcelsSheet parcels={parcelsToShip} onClose={() => setParcelsToShip(null)} />
+      )}
+    </Screen>
+  );
+}

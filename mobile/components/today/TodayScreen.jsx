@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRefreshParcels, useSellerSummary } from '../../hooks/useFulfilment';
+import { useOwnStore } from '../../hooks/useOwnStore';
+import ShipParcelsSheet from '../fulfilment/ShipParcelsSheet';
+import Header from '../ui/Header';
+import IconButton from '../ui/IconButton';
+import ListSkeleton from '../ui/ListSkeleton';
+import Notice from '../ui/Notice';
+import QueryView from '../ui/QueryView';
+import Screen from '../ui/Screen';
+import FirstSteps from './FirstSteps';
+import SellerTasks from './SellerTasks';
+import StoreFigures from './StoreFigures';
+
+export default function TodayScreen() {
+  const { t } = useTranslation();
+  const { data: store } = useOwnStore();
+  const summaryQuery = useSellerSummary();
+  const refreshParcels = useRefreshParcels();
+  const [parcelsToShip, setParcelsToShip] = useState(null);
+
+  return (
+    <Screen
+      onRefresh={refreshParcels}
+      header={
+        <Header
+          large
+          title={store?.name ?? t('tabs.today')}
+          subtitle={t('today.role')}
+          actions={
+            <IconButton
+              icon="notifications-outline"
+              label={t('today.inbox')}
+              onPress={() => router.push('/inbox')}
+            />
+          }
+        />
+      }
+    >
+      {store?.status === 'suspended' && (
+        <Notice
+          tone="danger"
+          title={t('today.suspended.title')}
+          message={t('today.suspended.message')}
+          actionLabel={t('today.suspended.action')}
+          onAction={() => router.push('/help')}
+        />
+      )}
+      <QueryView query={summaryQuery} skeleton={<ListSkeleton rowCount={3} />}>
+        {(summary) => (summary.hasListings ? <StoreFigures summary={summary} /> : <FirstSteps />)}
+      </QueryView>
+      <SellerTasks onShip={setParcelsToShip} />
+      {parcelsToShip && (
+        <ShipParcelsSheet parcels={parcelsToShip} onClose={() => setParcelsToShip(null)} />
+      )}
+    </Screen>
+  );
+}
