@@ -10,7 +10,9 @@ import OfflineState from './OfflineState';
  */
 export default function QueryView({ query, skeleton = <DetailSkeleton />, empty, children }) {
   const { t } = useTranslation();
-  const { data } = query;
+  // Firestore denies a read of a private document that is missing or is another account's.
+  const isDenied = query.data === undefined && query.error?.reason === 'forbidden';
+  const data = isDenied && empty === undefined ? null : query.data;
 
   if (data === undefined) {
     if (query.fetchStatus === 'paused') return <OfflineState />;
