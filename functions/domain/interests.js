@@ -37,3 +37,9 @@ export function interleaveLists(lists) {
     lists.flatMap((list) => list.slice(index, index + 1)),
   ).flat();
 }
+
+/** Puts the items named by `rankedIds` first, in that order. The others keep their order. */
+export function sortByRanking(items, rankedIds) {
+  const getRank = ({ id }) => (rankedIds.includes(id) ? rankedIds.indexOf(id) : rankedIds.length);
+  return [...items].sort((first, second) => getRank(first) - getRank(second));
+}

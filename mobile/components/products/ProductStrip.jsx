@@ -5,11 +5,11 @@ import SectionHeader from '../ui/SectionHeader';
 import ProductCard from './ProductCard';
 
 /** A heading above a horizontal row of cards. Renders nothing if `items` is empty. */
-export default function ProductStrip({ title, items, onSeeAll }) {
+export default function ProductStrip({ title, items }) {
   if (items.length === 0) return null;
   return (
     <>
-      <SectionHeader title={title} onAction={onSeeAll} />
+      <SectionHeader title={title} />
       <ScrollRow>
         {items.map((item) => (
           <ProductCard key={item.id} item={item} style={styles.card} />
