@@ -38,3 +38,16 @@ export function findPaymentMethodProblem(method, { total, stores, hasPhone, shop
   if (method === 'bank') return findBankProblem(shopConfig, hasPhone);
   return findGatewayProblem(shopConfig.gatewayMethods[method], total);
 }
+
+/** Returns `{ method, problem }` for each of `methods` that the shop offers at all. */
+export function listPaymentOptions(methods, order) {
+  return methods
+    .map((method) => ({ method, problem: findPaymentMethodProblem(method, order) }))
+    .filter(({ problem }) => problem?.reason !== 'paymentMethodUnavailable');
+}
+
+/** Returns `preferredMethod` if it is usable, otherwise the first usable of `options`, or null. */
+export function selectPaymentMethod(options, preferredMethod) {
+  const usableMethods = options.filter(({ problem }) => !problem).map(({ method }) => method);
+  return usableMethods.includes(preferredMethod) ? preferredMethod : (usableMethods[0] ?? null);
+}

@@ -30,3 +30,14 @@ export function getCashPaymentState({ refundedAmount }, parcels) {
     status: isCollected ? getReceivedStatus({ receivedAmount, refundedAmount }) : 'pending',
   };
 }
+
+/** Returns the state that the buyer is shown for `order` and its current `payment`. */
+export function getPaymentState(order, payment, now) {
+  if (order.status === 'cancelled') return 'cancelled';
+  if (order.paymentMethod === 'cod' && order.paymentStatus === 'pending') return 'cash';
+  if (order.confirmedAt) return 'paid';
+  if (now >= order.paymentDeadline) return 'expired';
+  if (order.paymentMethod === 'bank') return 'transfer';
+  if (payment.status === 'failed') return 'failed';
+  return canRetryPayment(payment, now) ? 'stillPending' : 'pending';
+}

@@ -46,3 +46,13 @@ export function getUnitPrice({ product, qty, productQty, sale, flashAllowance })
 export function getFlashBoundaries(product) {
   return product.flashWindows.flatMap(({ startAt, endAt }) => [startAt, endAt]);
 }
+
+/** Returns `{ minQty, maxQty, unitPrice }` for each price that can be paid; the last has no `maxQty`. */
+export function listPriceRanges({ retailPrice, wholesaleTiers, wholesaleOnly }) {
+  const retailTiers = wholesaleOnly ? [] : [{ minQty: 1, unitPrice: retailPrice }];
+  const tiers = [...retailTiers, ...wholesaleTiers];
+  return tiers.map((tier, index) => {
+    const nextTier = tiers[index + 1];
+    return { ...tier, maxQty: nextTier ? nextTier.minQty - 1 : null };
+  });
+}

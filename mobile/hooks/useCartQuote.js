@@ -1,4 +1,5 @@
 import { getLineId } from '@fyeka/domain/cartLines';
+import { MAX_ORDER_LINES } from '@fyeka/domain/limits';
 import { findLiveFlashWindow, getFlashBoundaries } from '@fyeka/domain/pricing';
 import { quoteCart } from '@fyeka/domain/quote';
 import { useQueryClient } from '@tanstack/react-query';
@@ -10,13 +11,14 @@ import { useServerQuery } from './useServerQuery';
 import { useServerTime } from './useServerTime';
 import { useShopConfig } from './useShopConfig';
 
-function useCatalogQuery(lines, persist) {
+function useCatalogQuery(lines, { persist, enabled }) {
   const queryClient = useQueryClient();
   const items = lines
     .map(({ productId, variantId = null, slashId = null }) => ({ productId, variantId, slashId }))
     .sort((first, second) => (getLineId(first) < getLineId(second) ? -1 : 1));
   const query = useServerQuery([...CART_CATALOG_KEY, persist, items], () => getCartCatalog(items), {
     persist,
+    enabled,
   });
 
   // Each set of lines has its own key, and persisted queries are never garbage collected.
@@ -37,11 +39,15 @@ function useCatalogQuery(lines, persist) {
  * @param {object | null} [options.voucher] The result of `checkVoucher`.
  * @param {string | null} [options.region] The destination; without it, delivery is left out.
  * @param {'private' | null} [options.persist] Keeps the catalog across restarts.
+ * @param {boolean} [options.enabled] False suspends fetching.
  */
-export function useCartQuote(lines, { voucher = null, region = null, persist = null } = {}) {
+export function useCartQuote(
+  lines,
+  { voucher = null, region = null, persist = null, enabled = true } = {},
+) {
   const { uid } = useAccount();
   const settings = useShopConfig().data?.settings;
-  const query = useCatalogQuery(lines, persist);
+  const query = useCatalogQuery(lines, { persist, enabled });
   const catalog = query.data ?? getCachedCatalog();
 
   const canPriceLine = ({ productId, slashId }) =>
@@ -71,5 +77,9 @@ export function useCartQuote(lines, { voucher = null, region = null, persist = n
     now,
   });
   const unpricedLines = lines.filter((line) => !canPriceLine(line));
-  return { query, catalog, quote, unpricedLines, hasDelivery };
+  const canOrder =
+    unpricedLines.length === 0 &&
+    quote.lines.length <= MAX_ORDER_LINES &&
+    quote.lines.every((line) => !line.problem);
+  return { query, catalog, quote, unpricedLines, hasDelivery, canOrder };
 }

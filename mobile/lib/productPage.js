@@ -8,7 +8,8 @@ export const getProductPage = (productId) => callServer('getProductPage', { prod
 export function toCartCatalog({ product, store, flashSales, flashPurchasedQty }) {
   return {
     products: { [product.id]: product },
-    stores: { [store.id]: store },
+    // Few stores refuse cash, and checkout waits for the full catalog before it can be submitted.
+    stores: { [store.id]: { ...store, acceptsCash: true } },
     flashSales,
     flashPurchasedQty,
     campaigns: {},

@@ -34,9 +34,14 @@ export function setBuyNowLineQty(lineId, qty) {
   setBuyNowLines(buyNowLines.map((line) => (line.id === lineId ? { ...line, qty } : line)));
 }
 
-function completeAttempt(attempt) {
+/** Records the definite outcome of `attempt`: `orderId`, or null if it made no order. */
+export function finishAttempt(attempt, orderId) {
   // The account may have signed out while the request was in flight.
   if (useCheckoutStore.getState().attempt !== attempt) return;
+  if (!orderId) {
+    useCheckoutStore.setState({ attempt: null });
+    return;
+  }
   const { request, isFromCart } = attempt;
   if (isFromCart) subtractCartLines(request.lines);
   else setBuyNowLines([]);
@@ -50,7 +55,7 @@ function completeAttempt(attempt) {
 
 /**
  * Places `order`, the input of `placeOrder` without its `requestId`. Rejects with a refusal.
- * Resolves to the order's id, or to null if no answer came: `resolveAttempt` then finds it.
+ * Resolves to the order's id, or to null if no answer came: `useOrderRecovery` then takes over.
  */
 export async function submitOrder(order, { isFromCart }) {
   if (useCheckoutStore.getState().attempt) return null;
@@ -60,22 +65,13 @@ export async function submitOrder(order, { isFromCart }) {
   await useCheckoutStore.setState({ attempt, isSending: true });
   try {
     const { orderId } = await placeOrder(attempt.request);
-    completeAttempt(attempt);
+    finishAttempt(attempt, orderId);
     return orderId;
   } catch (error) {
     if (!isRefusal(error)) return null;
-    useCheckoutStore.setState({ attempt: null });
+    finishAttempt(attempt, null);
     throw error;
   } finally {
     useCheckoutStore.setState({ isSending: false });
   }
-}
-
-/** Resolves to the id of the order that the unanswered `attempt` made, or to null if it made none. */
-export async function resolveAttempt(attempt) {
-  const { orderId } = await closeOrderRequest(attempt.request.requestId);
-  if (orderId) completeAttempt(attempt);
-  else if (useCheckoutStore.getState().attempt === attempt)
-    useCheckoutStore.setState({ attempt: null });
-  return orderId;
 }

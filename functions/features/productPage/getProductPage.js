@@ -41,7 +41,7 @@ function omitIndexFields({ titleKey, skuKey, changedAt, ...document }) {
   return document;
 }
 
-/** Returns everything that the product screen shows, or null for a missing or hidden listing. */
+/** Returns everything that the product screen shows, or null if the product is not for sale. */
 export async function getProductPage(context, { productId }) {
   const { db } = context;
   const [product] = await getDocuments(db, [`products/${productId}`]);
@@ -52,6 +52,7 @@ export async function getProductPage(context, { productId }) {
     loadFlashSales(context, product),
     listLatestReviews(db, product),
   ]);
+  if (store.status !== 'active') return null;
   return {
     product: omitIndexFields(product),
     store: omitIndexFields(store),

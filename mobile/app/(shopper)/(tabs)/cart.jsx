@@ -1,9 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import Header from '../../../components/ui/Header';
-import Screen from '../../../components/ui/Screen';
-
-export default function CartRoute() {
-  const { t } = useTranslation();
-  return <Screen header={<Header large title={t('tabs.cart')} />} />;
-}
+export { default } from '../../../components/cart/CartScreen';

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import RequireAccount from '../../../components/account/RequireAccount';
+import PaymentScreen from '../../../components/payment/PaymentScreen';
+
+export default function PaymentRoute() {
+  const { t } = useTranslation();
+  const { orderId } = useLocalSearchParams();
+  return (
+    <RequireAccount title={t('payment.title')}>
+      <PaymentScreen key={orderId} orderId={orderId} />
+    </RequireAccount>
+  );
+}

@@ -1,0 +1,62 @@
+import { sumBy } from '@fyeka/domain/collections';
+import { MAX_LINE_QTY } from '@fyeka/domain/limits';
+import {
+  findLiveFlashWindow,
+  getFlashAllowance,
+  getFlashBoundaries,
+  getMinimumQty,
+  getUnitPrice,
+} from '@fyeka/domain/pricing';
+import { quoteCart } from '@fyeka/domain/quote';
+import { getAvailableStock } from '@fyeka/domain/stock';
+import { useState } from 'react';
+
+import { toCartCatalog } from '../lib/productPage';
+import { useServerTime } from './useServerTime';
+
+/** Returns `{ variantId, name, qty, minQty, maxQty }` for each variant, or one for the product. */
+function listOptions(product, chosenQuantities) {
+  const hasVariants = product.variants.length > 0;
+  const variants = hasVariants ? product.variants : [{ id: null, name: product.title }];
+  const minQty = hasVariants ? 0 : getMinimumQty(product);
+  return variants.map(({ id: variantId, name }) => {
+    const maxQty = Math.min(getAvailableStock(product, variantId), MAX_LINE_QTY);
+    const qty = Math.max(minQty, Math.min(chosenQuantities.get(variantId) ?? 0, maxQty));
+    return { variantId, name, qty, minQty, maxQty };
+  });
+}
+
+function getStartingPrice({ product, flashSales, flashPurchasedQty }, now) {
+  const qty = getMinimumQty(product);
+  const sale = flashSales[findLiveFlashWindow(product, now)?.id] ?? null;
+  const flashAllowance = sale ? getFlashAllowance(sale, flashPurchasedQty[sale.id]) : 0;
+  return getUnitPrice({ product, qty, productQty: qty, sale, flashAllowance });
+}
+
+/** The quantities chosen on a product `page`, priced as the cart will price them. */
+export function useProductSelection(page) {
+  const { product } = page;
+  const [chosenQuantities, setChosenQuantities] = useState(new Map());
+  const now = useServerTime(getFlashBoundaries(product));
+
+  const options = listOptions(product, chosenQuantities);
+  const lines = options
+    .filter(({ qty }) => qty > 0)
+    .map(({ variantId, qty }) => ({ productId: product.id, variantId, qty }));
+  // Priced for a guest, so that the store's owner sees the prices too.
+  const quote = quoteCart({ lines, catalog: toCartCatalog(page), buyerId: null, now });
+  const totalQty = sumBy(lines, ({ qty }) => qty);
+
+  return {
+    now,
+    options,
+    lines,
+    quote,
+    totalQty,
+    price: quote.lines[0] ?? getStartingPrice(page, now),
+    saving: product.retailPrice * totalQty - quote.subtotal,
+    isSoldOut: getAvailableStock(product) < getMinimumQty(product),
+    setQty: (variantId, qty) =>
+      setChosenQuantities((current) => new Map(current).set(variantId, qty)),
+  };
+}
