@@ -6,6 +6,7 @@ import {
   getFlashBoundaries,
   getMinimumQty,
   getUnitPrice,
+  listPriceRanges,
 } from '@fyeka/domain/pricing';
 import { quoteCart } from '@fyeka/domain/quote';
 import { getAvailableStock } from '@fyeka/domain/stock';
@@ -33,12 +34,13 @@ function getStartingPrice({ product, flashSales, flashPurchasedQty }, now) {
   return getUnitPrice({ product, qty, productQty: qty, sale, flashAllowance });
 }
 
-/** The quantities chosen on a product `page`, priced as the cart will price them. */
+/** The quantities chosen on a product `page`, priced as the cart will price them; null without one. */
 export function useProductSelection(page) {
-  const { product } = page;
   const [chosenQuantities, setChosenQuantities] = useState(new Map());
-  const now = useServerTime(getFlashBoundaries(product));
+  const now = useServerTime(page ? getFlashBoundaries(page.product) : []);
+  if (!page) return null;
 
+  const { product } = page;
   const options = listOptions(product, chosenQuantities);
   const lines = options
     .filter(({ qty }) => qty > 0)
@@ -46,6 +48,8 @@ export function useProductSelection(page) {
   // Priced for a guest, so that the store's owner sees the prices too.
   const quote = quoteCart({ lines, catalog: toCartCatalog(page), buyerId: null, now });
   const totalQty = sumBy(lines, ({ qty }) => qty);
+  // Nobody can pay the retail price of a wholesale-only product, so it is no basis for a saving.
+  const basePrice = listPriceRanges(product)[0].unitPrice;
 
   return {
     now,
@@ -54,7 +58,8 @@ export function useProductSelection(page) {
     quote,
     totalQty,
     price: quote.lines[0] ?? getStartingPrice(page, now),
-    saving: product.retailPrice * totalQty - quote.subtotal,
+    basePrice,
+    saving: basePrice * totalQty - quote.subtotal,
     isSoldOut: getAvailableStock(product) < getMinimumQty(product),
     setQty: (variantId, qty) =>
       setChosenQuantities((current) => new Map(current).set(variantId, qty)),

@@ -3,6 +3,6 @@ import { useQuery } from '@tanstack/react-query';
 import { SHOP_CONFIG_KEY } from '../lib/shopConfig';
 
 /** A query for `{ settings, signInMethods, gatewayMethods, linkBaseUrl }`. */
-export function useShopConfig() {
-  return useQuery({ queryKey: SHOP_CONFIG_KEY });
+export function useShopConfig(options) {
+  return useQuery({ queryKey: SHOP_CONFIG_KEY, ...options });
 }

@@ -57,12 +57,21 @@ export async function loadCartCatalog({ caller, now, settings }, getAll, lines) 
   };
 }
 
+/** Returns a product or store without the fields that only the server's queries use. */
+export function omitIndexFields({ titleKey, skuKey, searchKeys, changedAt, ...document }) {
+  return document;
+}
+
 // The cart shows no description and one photo, and data is costly.
-function trimProduct({ description, titleKey, skuKey, ratingCounts, changedAt, ...product }) {
-  return { ...product, images: product.images.slice(0, 1) };
+function trimProduct({ description, ratingCounts, hiddenBy, ...product }) {
+  return { ...omitIndexFields(product), images: product.images.slice(0, 1) };
 }
 
 export async function getCartCatalog(context, { lines }) {
   const catalog = await loadCartCatalog(context, (paths) => getDocuments(context.db, paths), lines);
-  return { ...catalog, products: indexById(Object.values(catalog.products).map(trimProduct)) };
+  return {
+    ...catalog,
+    products: indexById(Object.values(catalog.products).map(trimProduct)),
+    stores: indexById(Object.values(catalog.stores).map(omitIndexFields)),
+  };
 }

@@ -1,5 +1,6 @@
 import { indexById } from '@fyeka/domain/collections';
 import { getDocuments, listDocuments } from '../../core/documents.js';
+import { omitIndexFields } from '../checkout/cartCatalog.js';
 import { getFlashPurchasePath } from '../stock/orderStock.js';
 
 const REVIEW_COUNT = 3;
@@ -35,10 +36,6 @@ async function loadFlashSales({ db, caller, now }, product) {
       saleIds.map((id, index) => [id, purchases[index]?.qty ?? 0]),
     ),
   };
-}
-
-function omitIndexFields({ titleKey, skuKey, changedAt, ...document }) {
-  return document;
 }
 
 /** Returns everything that the product screen shows, or null if the product is not for sale. */

@@ -2,6 +2,7 @@ import { formatPhone } from '@fyeka/domain/phone';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteAddress, useSaveAddress } from '../../hooks/useAddresses';
+import { formatDeliveryAddress } from '../../lib/orderText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import { confirmAction } from '../ui/confirmAction';
@@ -9,7 +10,7 @@ import IconButton from '../ui/IconButton';
 import ListItem from '../ui/ListItem';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
-import { formatAddress, getAddressTitle } from './formatAddress';
+import { getAddressTitle } from './getAddressTitle';
 
 export default function AddressCard({ address, isDefault, onEdit }) {
   const { t } = useTranslation();
@@ -32,7 +33,7 @@ export default function AddressCard({ address, isDefault, onEdit }) {
       <ListItem
         icon="location"
         title={title}
-        subtitle={`${formatAddress(address)}\n${formatPhone(address.phone)}`}
+        subtitle={`${formatDeliveryAddress(address)}\n${formatPhone(address.phone)}`}
       />
       <Row gap="none">
         <Row flex>

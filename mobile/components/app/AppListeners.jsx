@@ -1,5 +1,7 @@
 import { useEffect } from 'react';
 
+import { useCartSync } from '../../hooks/useCartSync';
+import { useOrderRecovery } from '../../hooks/useOrderRecovery';
 import { useProfileSync } from '../../hooks/useProfileSync';
 import { getErrorMessage, subscribeToErrors } from '../../lib/errors';
 import { useLinkCopyToast } from '../links/useLinkCopyToast';
@@ -13,6 +15,8 @@ function showErrorToast(error) {
 export default function AppListeners() {
   useEffect(() => subscribeToErrors(showErrorToast), []);
   useProfileSync();
+  useCartSync();
+  useOrderRecovery();
   useLinkCopyToast();
   return null;
 }

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatDeliveryAddress } from '../../lib/orderText';
 import AddAddressButton from '../addresses/AddAddressButton';
 import AddressFormSheet from '../addresses/AddressFormSheet';
-import { formatAddress, getAddressTitle } from '../addresses/formatAddress';
+import { getAddressTitle } from '../addresses/getAddressTitle';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -50,7 +51,7 @@ export default function DeliveryAddress({ delivery }) {
       <ListItem
         leading={<Icon name="location" size="lg" color="brand" />}
         title={getAddressTitle(address)}
-        subtitle={formatAddress(address)}
+        subtitle={formatDeliveryAddress(address)}
         action={
           <Button variant="link" label={t('common.change')} onPress={() => setIsListOpen(true)} />
         }
@@ -73,7 +74,7 @@ export default function DeliveryAddress({ delivery }) {
               key={option.id}
               icon="location-outline"
               title={getAddressTitle(option)}
-              subtitle={formatAddress(option)}
+              subtitle={formatDeliveryAddress(option)}
               selected={option === address}
               onPress={() => handleSelect(option.id)}
             />

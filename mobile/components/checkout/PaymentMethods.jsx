@@ -26,7 +26,7 @@ export default function PaymentMethods({ options, selectedMethod, onSelect, cont
         <Fragment key={method}>
           <OptionCard
             icon={METHOD_ICONS[method]}
-            title={t(`checkout.method.${method}`)}
+            title={t(`orders.method.${method}`)}
             subtitle={t(`checkout.methodHint.${method}`, {
               hours: BANK_TRANSFER_TIMEOUT_MS / HOUR_MS,
             })}

@@ -19,7 +19,7 @@ export default function PaymentDetails({ order }) {
         />
       )}
       <ValueRow label={t('payment.orderNumber')} value={formatCode(order.number)} />
-      <ValueRow label={t('payment.method')} value={t(`checkout.method.${order.paymentMethod}`)} />
+      <ValueRow label={t('payment.method')} value={t(`orders.method.${order.paymentMethod}`)} />
       <ValueRow variant="strong" label={t('cart.totals.total')} value={formatMoney(order.total)} />
     </Card>
   );

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import AppTabs from '../../../components/app/AppTabs';
+import { useCartLineCount } from '../../../hooks/useCart';
 
 export default function ShopperTabsLayout() {
   const { t } = useTranslation();
+  const cartLineCount = useCartLineCount();
   const tabs = [
     { name: 'index', title: t('tabs.home'), icon: 'home' },
     { name: 'search', title: t('tabs.search'), icon: 'search' },
     { name: 'deals', title: t('tabs.deals'), icon: 'flash' },
-    { name: 'cart', title: t('tabs.cart'), icon: 'cart' },
+    { name: 'cart', title: t('tabs.cart'), icon: 'cart', badge: cartLineCount },
     { name: 'profile', title: t('tabs.profile'), icon: 'person' },
   ];
   return <AppTabs tabs={tabs} />;

@@ -1,0 +1,3 @@
+export function getAddressTitle({ label, district }) {
+  return label || district;
+}

@@ -1,0 +1,50 @@
+import { getAvailableStock } from '@fyeka/domain/stock';
+import { useTranslation } from 'react-i18next';
+
+import SimilarProducts from '../products/SimilarProducts';
+import SectionHeader from '../ui/SectionHeader';
+import Text from '../ui/Text';
+import FlashSaleBanner from './FlashSaleBanner';
+import ProductHeading from './ProductHeading';
+import ProductPrice from './ProductPrice';
+import ProductReviews from './ProductReviews';
+import QuantityPicker from './QuantityPicker';
+import SellerInfo from './SellerInfo';
+import TierCards from './TierCards';
+
+export default function ProductDetails({ page, selection }) {
+  const { t } = useTranslation();
+  const { product, store, flashSales, reviews } = page;
+  const { lines, isSoldOut } = selection;
+  const canSelectTier = product.variants.length === 0 && !isSoldOut;
+
+  return (
+    <>
+      <ProductHeading
+        product={product}
+        stockText={
+          isSoldOut
+            ? t('product.soldOut')
+            : t('product.inStock', { qty: getAvailableStock(product) })
+        }
+      />
+      <ProductPrice price={selection.price} basePrice={selection.basePrice} unit={product.unit} />
+      {!isSoldOut && <FlashSaleBanner flashSales={flashSales} now={selection.now} />}
+      <TierCards
+        product={product}
+        qty={selection.totalQty}
+        onSelectQty={canSelectTier ? (qty) => selection.setQty(null, qty) : null}
+      />
+      {!isSoldOut && <QuantityPicker product={product} selection={selection} />}
+      <SellerInfo store={store} />
+      {product.description ? (
+        <>
+          <SectionHeader title={t('product.description')} />
+          <Text>{product.description}</Text>
+        </>
+      ) : null}
+      <ProductReviews product={product} reviews={reviews} />
+      <SimilarProducts product={product} />
+    </>
+  );
+}

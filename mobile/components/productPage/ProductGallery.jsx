@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MAX_WIDTHS, SPACE } from '../../constants/theme';
+import { resolveMediaUrl } from '../../lib/mediaUrls';
+import ProductPicture from '../shop/ProductPicture';
+import Pill from '../ui/Pill';
+
+const ASPECT_RATIO = 4 / 3;
+
+/** Paged photos, with `children` floating over their top edge. */
+export default function ProductGallery({ images, categoryId, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const windowWidth = useWindowDimensions().width;
+  const width = Math.min(windowWidth - insets.left - insets.right, MAX_WIDTHS.content);
+  const [pageIndex, setPageIndex] = useState(0);
+  const pages = images.length > 0 ? images : [null];
+
+  // Only the page in view downloads its full-size photo.
+  const renderPage = ({ item: image, index }) => (
+    <View style={{ width }}>
+      <ProductPicture
+        image={image}
+        categoryId={categoryId}
+        resolution={index === pageIndex ? 'full' : 'thumbnail'}
+        label={t('product.photo', { position: index + 1, total: pages.length })}
+        aspectRatio={ASPECT_RATIO}
+        radius="none"
+        contentFit="contain"
+        placeholder={{ uri: resolveMediaUrl(image) }}
+        placeholderContentFit="contain"
+        recyclingKey={image}
+      />
+    </View>
+  );
+
+  return (
+    <View style={[styles.gallery, { width }]}>
+      <FlatList
+        horizontal
+        pagingEnabled
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        data={pages}
+        keyExtractor={(_image, index) => String(index)}
+        renderItem={renderPage}
+        onScroll={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
+      />
+      {pages.length > 1 && (
+        <Pill tone="neutral" label={`${pageIndex + 1} / ${pages.length}`} style={styles.counter} />
+      )}
+      <View style={styles.toolbar}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  gallery: { alignSelf: 'center' },
+  counter: { position: 'absolute', right: SPACE.lg, bottom: SPACE.md },
+  toolbar: { position: 'absolute', top: SPACE.md, left: SPACE.lg, right: SPACE.lg },
+});
