@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { mergeLines } from '@fyeka/domain/cartLines';
 import { quoteCart } from '@fyeka/domain/quote';
+
+/** Saves `{ productId, qty, variantId? }` in the cart of `buyer`, as their app does. */
+export function addCartLine(shop, buyer, fields) {
+  const [line] = mergeLines([fields]);
+  const createdAt = shop.clock.getTime();
+  return shop.db.doc(`carts/${buyer.id}/lines/${line.id}`).set({ ...line, createdAt });
+}
 
 /** Builds the input of `placeOrder` as the app does, with the total that its cart would show. */
 export async function buildOrderRequest(shop, buyer, { lines, ...fields }) {
