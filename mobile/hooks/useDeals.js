@@ -1,4 +1,5 @@
 import { getDealStatus } from '@fyeka/domain/dealSchedule';
+import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { listDeals } from '../lib/deals';
@@ -6,12 +7,20 @@ import { usePagedCall } from './usePagedCall';
 import { useServerTime } from './useServerTime';
 import { useShopConfig } from './useShopConfig';
 
+const DEALS_TAB_KEYS = [['deals'], ['slashRules'], ['slashCampaigns']];
+
 export function useDeals() {
   return usePagedCall(['deals', 'public'], listDeals, {
     persist: 'public',
     // A tab stays mounted; subscribing again on focus refetches stale data.
     subscribed: useIsFocused(),
   });
+}
+
+export function useRefreshDeals() {
+  const queryClient = useQueryClient();
+  return () =>
+    Promise.all(DEALS_TAB_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
 /** Splits `deals` by the server's clock, and renders again when one starts or ends. */

@@ -1,5 +1,4 @@
 import { formatMoney } from '@fyeka/domain/money';
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -10,6 +9,7 @@ import Column from '../ui/Column';
 import Text from '../ui/Text';
 import { formatDealEnd, formatDealTime } from './dealText';
 import DiscountPill from './DiscountPill';
+import { openSaleProduct } from './openSaleProduct';
 import SaleProgress from './SaleProgress';
 
 const COMPACT_WIDTH = 132;
@@ -17,7 +17,6 @@ const COMPACT_WIDTH = 132;
 /** `compact` is the fixed-width card of a horizontal strip; otherwise it fills a grid cell. */
 export default function FlashSaleCard({ sale, compact, isUpcoming, showEnd = true }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { fontScale } = useWindowDimensions();
   return (
     <Card
@@ -25,7 +24,7 @@ export default function FlashSaleCard({ sale, compact, isUpcoming, showEnd = tru
       gap="none"
       grow={!compact}
       style={compact && { width: COMPACT_WIDTH * Math.max(1, fontScale) }}
-      onPress={() => router.push(`/product/${sale.productId}`)}
+      onPress={() => openSaleProduct(sale, { isUpcoming })}
     >
       <ProductPicture
         image={sale.image}

@@ -1,6 +1,5 @@
 import { formatMoney } from '@fyeka/domain/money';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { GRADIENTS } from '../../constants/theme';
@@ -14,11 +13,11 @@ import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import DiscountPill from './DiscountPill';
+import { openSaleProduct } from './openSaleProduct';
 import SaleProgress from './SaleProgress';
 
 export default function TopDealCard({ sale }) {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <Card padded={false} gap="none">
       <LinearGradient colors={GRADIENTS.slash} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
@@ -56,11 +55,7 @@ export default function TopDealCard({ sale }) {
           </Column>
         </Row>
         <SaleProgress sale={sale} />
-        <Button
-          variant="slash"
-          label={t('deals.openDeal')}
-          onPress={() => router.push(`/product/${sale.productId}`)}
-        />
+        <Button variant="slash" label={t('deals.openDeal')} onPress={() => openSaleProduct(sale)} />
       </Column>
     </Card>
   );

@@ -1,9 +1,1 @@
-import { useTranslation } from 'react-i18next';
-
-import Header from '../../../components/ui/Header';
-import Screen from '../../../components/ui/Screen';
-
-export default function DealsRoute() {
-  const { t } = useTranslation();
-  return <Screen header={<Header large title={t('tabs.deals')} />} />;
-}
+export { default } from '../../../components/deals/DealsScreen';

@@ -1,0 +1,97 @@
+import { getDiscountPercent } from '@fyeka/domain/flashSales';
+import { useRouter } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useDeals, useDealsByStatus, useRefreshDeals } from '../../hooks/useDeals';
+import SlashSection from '../slash/SlashSection';
+import EmptyState from '../ui/EmptyState';
+import Header from '../ui/Header';
+import PagedList from '../ui/PagedList';
+import Screen from '../ui/Screen';
+import ScrollRow from '../ui/ScrollRow';
+import SectionHeader from '../ui/SectionHeader';
+import FlashSaleCard from './FlashSaleCard';
+import TopDealCard from './TopDealCard';
+import VoucherBanners from './VoucherBanners';
+
+const renderSale = ({ item }) => <FlashSaleCard sale={item} />;
+const compareDiscounts = (first, second) => getDiscountPercent(second) - getDiscountPercent(first);
+
+function VoucherSection({ vouchers }) {
+  const { t } = useTranslation();
+  const { liveDeals } = useDealsByStatus(vouchers);
+  if (liveDeals.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t('deals.vouchers')} />
+      <VoucherBanners showAll vouchers={liveDeals} />
+    </>
+  );
+}
+
+function UpcomingSection({ sales }) {
+  const { t } = useTranslation();
+  if (sales.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t('deals.comingUp')} />
+      <ScrollRow gap="sm">
+        {sales.map((sale) => (
+          <FlashSaleCard key={sale.id} compact isUpcoming sale={sale} />
+        ))}
+      </ScrollRow>
+    </>
+  );
+}
+
+function NoFlashSales() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <EmptyState
+      illustration="flash"
+      title={t('deals.empty.title')}
+      message={t('deals.empty.message')}
+      actionLabel={t('deals.empty.action')}
+      onAction={() => router.navigate('/search')}
+    />
+  );
+}
+
+export default function DealsScreen() {
+  const { t } = useTranslation();
+  const refreshDeals = useRefreshDeals();
+  const deals = useDeals();
+  const { liveDeals, scheduledDeals } = useDealsByStatus(deals.data);
+  // Chosen from the first page, so that loading more does not replace it.
+  const firstPageSales = useDealsByStatus(deals.firstPage?.items).liveDeals;
+  const [topDeal] = [...firstPageSales].sort(compareDiscounts);
+  const otherSales = liveDeals.filter((sale) => sale.id !== topDeal?.id);
+
+  return (
+    <Screen scroll={false} header={<Header large title={t('tabs.deals')} />}>
+      <PagedList
+        grid
+        query={{ ...deals, data: deals.data && otherSales }}
+        renderItem={renderSale}
+        // Pages load by button only, so that the sections below stay within reach.
+        onEndReached={null}
+        onRefresh={refreshDeals}
+        empty={topDeal ? null : <NoFlashSales />}
+        header={
+          <>
+            {topDeal && <TopDealCard sale={topDeal} />}
+            <VoucherSection vouchers={deals.firstPage?.vouchers} />
+            {otherSales.length > 0 && <SectionHeader title={t('deals.flashSales')} />}
+          </>
+        }
+        footer={
+          <>
+            <UpcomingSection sales={scheduledDeals} />
+            <SlashSection />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
