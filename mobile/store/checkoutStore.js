@@ -1,7 +1,7 @@
 import { mergeLines } from '@fyeka/domain/cartLines';
 import { randomUUID } from 'expo-crypto';
 
-import { closeOrderRequest, isRefusal, placeOrder } from '../lib/checkout';
+import { isRefusal, placeOrder } from '../lib/checkout';
 import { addSignOutListener } from './accountStore';
 import { setVoucherCode, subtractCartLines } from './cartStore';
 import { createPersistedStore } from './createPersistedStore';

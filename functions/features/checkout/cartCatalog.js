@@ -57,14 +57,22 @@ export async function loadCartCatalog({ caller, now, settings }, getAll, lines) 
   };
 }
 
-/** Returns a product or store without the fields that only the server's queries use. */
-export function omitIndexFields({ titleKey, skuKey, searchKeys, changedAt, ...document }) {
+/** Returns a product or store without its index keys and moderation details. */
+export function omitInternalFields({
+  titleKey,
+  skuKey,
+  searchKeys,
+  changedAt,
+  hiddenBy,
+  moderation,
+  ...document
+}) {
   return document;
 }
 
 // The cart shows no description and one photo, and data is costly.
-function trimProduct({ description, ratingCounts, hiddenBy, ...product }) {
-  return { ...omitIndexFields(product), images: product.images.slice(0, 1) };
+function trimProduct({ description, ratingCounts, ...product }) {
+  return { ...omitInternalFields(product), images: product.images.slice(0, 1) };
 }
 
 export async function getCartCatalog(context, { lines }) {
@@ -72,6 +80,6 @@ export async function getCartCatalog(context, { lines }) {
   return {
     ...catalog,
     products: indexById(Object.values(catalog.products).map(trimProduct)),
-    stores: indexById(Object.values(catalog.stores).map(omitIndexFields)),
+    stores: indexById(Object.values(catalog.stores).map(omitInternalFields)),
   };
 }

@@ -1,6 +1,6 @@
 import { indexById } from '@fyeka/domain/collections';
 import { getDocuments, listDocuments } from '../../core/documents.js';
-import { omitIndexFields } from '../checkout/cartCatalog.js';
+import { omitInternalFields } from '../checkout/cartCatalog.js';
 import { getFlashPurchasePath } from '../stock/orderStock.js';
 
 const REVIEW_COUNT = 3;
@@ -51,8 +51,8 @@ export async function getProductPage(context, { productId }) {
   ]);
   if (store.status !== 'active') return null;
   return {
-    product: omitIndexFields(product),
-    store: omitIndexFields(store),
+    product: omitInternalFields(product),
+    store: omitInternalFields(store),
     ...sales,
     slashRule: slashRule?.active ? slashRule : null,
     reviews,

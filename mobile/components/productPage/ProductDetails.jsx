@@ -1,7 +1,9 @@
 import { getAvailableStock } from '@fyeka/domain/stock';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '../../hooks/useAccount';
 import SimilarProducts from '../products/SimilarProducts';
+import SlashOfferCard from '../slash/SlashOfferCard';
 import SectionHeader from '../ui/SectionHeader';
 import Text from '../ui/Text';
 import FlashSaleBanner from './FlashSaleBanner';
@@ -14,9 +16,11 @@ import TierCards from './TierCards';
 
 export default function ProductDetails({ page, selection }) {
   const { t } = useTranslation();
-  const { product, store, flashSales, reviews } = page;
+  const { uid } = useAccount();
+  const { product, store, flashSales, slashRule, reviews } = page;
   const { lines, isSoldOut } = selection;
   const canSelectTier = product.variants.length === 0 && !isSoldOut;
+  const slashVariantId = lines.length === 1 ? lines[0].variantId : null;
 
   return (
     <>
@@ -36,6 +40,9 @@ export default function ProductDetails({ page, selection }) {
         onSelectQty={canSelectTier ? (qty) => selection.setQty(null, qty) : null}
       />
       {!isSoldOut && <QuantityPicker product={product} selection={selection} />}
+      {store.ownerId !== uid && (
+        <SlashOfferCard product={product} rule={slashRule} variantId={slashVariantId} />
+      )}
       <SellerInfo store={store} />
       {product.description ? (
         <>
