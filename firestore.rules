@@ -193,6 +193,10 @@ service cloud.firestore {
       allow read: if isUser(resource.data.profileId) || isActiveUser(resource.data.sellerId) || isOperator();
     }
 
+    match /returnContacts/{returnId} {
+      allow read: if isUser(resource.data.profileId) || isOperator();
+    }
+
     // Chat
 
     match /threads/{threadId} {

@@ -34,6 +34,11 @@ const LEG_BUILDERS = {
     debitAccount('promotions', sellerAmount - paidAmount),
     creditAccount('sellerPending', sellerAmount, storeId),
   ],
+  cashDeliveryVoided: ({ storeId, paidAmount, sellerAmount }) => [
+    debitAccount('sellerPending', sellerAmount, storeId),
+    creditAccount('sellerPending', paidAmount, storeId),
+    creditAccount('promotions', sellerAmount - paidAmount),
+  ],
   returnReceived: ({ storeId, refundId, paidAmount, sellerAmount }) => [
     debitAccount('sellerPending', sellerAmount, storeId),
     creditAccount('refund', paidAmount, refundId),

@@ -4,6 +4,7 @@ import { SETTINGS_PATH } from '../../functions/core/settings.js';
 import * as accountBuilders from './accountBuilders.js';
 import * as dealBuilders from './dealBuilders.js';
 import * as orderBuilders from './orderBuilders.js';
+import * as returnBuilders from './returnBuilders.js';
 import * as slashBuilders from './slashBuilders.js';
 
 /**
@@ -37,6 +38,7 @@ export function createShopDriver(server, settlePayment) {
     ...accountBuilders,
     ...dealBuilders,
     ...orderBuilders,
+    ...returnBuilders,
     ...slashBuilders,
   })) {
     shop[name] = (...parameters) => builder(shop, ...parameters);
