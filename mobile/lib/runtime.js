@@ -1,6 +1,7 @@
 /**
  * @typedef {object} MediaStore
- * @property {(uri: string) => Promise<string>} upload Stores a local file and resolves to its URL.
+ * @property {(uri: string, photo: { purpose: string, base64: string }) => Promise<string>} upload
+ *   Stores a shrunk local photo and resolves to its URL. The purpose 'return' marks a private one.
  * @property {(url: string) => Promise<void>} remove
  *
  * @typedef {object} PushService

@@ -34,12 +34,14 @@ async function renderImage(context) {
 
 async function encodeImage(original, { maxSide, compress }) {
   const scale = Math.min(1, maxSide / Math.max(original.width, original.height));
-  const image = await renderImage(
-    ImageManipulator.manipulate(original).resize({
-      width: Math.ceil(original.width * scale),
-      height: Math.ceil(original.height * scale),
-    }),
-  );
+  const dimensions = {
+    width: Math.ceil(original.width * scale),
+    height: Math.ceil(original.height * scale),
+  };
+  const context = ImageManipulator.manipulate(original).resize(dimensions);
+  // JPEG has no alpha channel, so transparent pixels would turn black.
+  if (Platform.OS === 'web') context.extent({ ...dimensions, backgroundColor: 'white' });
+  const image = await renderImage(context);
   try {
     return await image.saveAsync({ format: FORMAT, compress, base64: true });
   } finally {

@@ -1,0 +1,7 @@
+/** Words the stock of a product or variant, with the units that orders and slashes hold. */
+export function formatStock(t, { stock, reserved }) {
+  return t(reserved > 0 ? 'listings.stock.countWithHeld' : 'listings.stock.count', {
+    stock,
+    reserved,
+  });
+}
