@@ -5,7 +5,7 @@ import { addCleanup, runCommand } from '../lib/command.js';
 import { getBasePort } from '../lib/environment.js';
 import { DEFAULT_BASE_PORT } from '../ports.js';
 import { getUrls } from '../project.js';
-import { updateDevState } from '../server/state.js';
+import { readDevState, updateDevState } from '../server/state.js';
 import { createDemoContext } from './demoContext.js';
 import { connectDevShop } from './devShop.js';
 
@@ -33,7 +33,12 @@ runCommand(async () => {
   const shop = connectDevShop(getUrls(getBasePort(DEFAULT_BASE_PORT)));
   const progressReference = shop.db.doc(PROGRESS_PATH);
   const progress = await progressReference.get();
-  if (progress.exists) return progress.get('isComplete') ? 0 : 1;
+  if (progress.exists) {
+    // Catches up on the time that the shop was stopped, so that today's deals are live at once.
+    shop.clock.offsetMs = (await readDevState(shop.db)).clockOffsetMs;
+    await shop.runJobs();
+    return progress.get('isComplete') ? 0 : 1;
+  }
 
   await progressReference.set({ isComplete: false });
   await updateDevState(shop.db, { isSchedulerEnabled: false });

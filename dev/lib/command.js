@@ -1,6 +1,7 @@
 import { CommandError } from './environment.js';
 
 const INTERRUPTED_EXIT_CODE = 130;
+const PARENT_CHECK_INTERVAL_MS = 1000;
 
 const cleanups = [];
 let exitPromise = null;
@@ -38,11 +39,20 @@ export function failCommand(error) {
   exitCommand(1);
 }
 
+/** npm forwards SIGTERM to the script's shell, which exits without passing it on. */
+function exitWithParentShell() {
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) exitCommand(INTERRUPTED_EXIT_CODE);
+  }, PARENT_CHECK_INTERVAL_MS).unref();
+}
+
 /** Runs `main`, which may return an exit code. The cleanups also run on an error or a signal. */
 export function runCommand(main) {
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signal, () => exitCommand(INTERRUPTED_EXIT_CODE));
   }
+  if (process.env.npm_lifecycle_event) exitWithParentShell();
   process.on('uncaughtException', failCommand);
   main().then((exitCode = 0) => exitCommand(exitCode), failCommand);
 }
