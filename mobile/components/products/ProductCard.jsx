@@ -1,4 +1,3 @@
-import { getDiscountPercent } from '@fyeka/domain/flashSales';
 import { formatMoney } from '@fyeka/domain/money';
 import { router } from 'expo-router';
 import { memo } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServerTime } from '../../hooks/useServerTime';
 import { setProductPreview } from '../../lib/productPreview';
+import DiscountPill from '../deals/DiscountPill';
 import ProductPicture from '../shop/ProductPicture';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -27,8 +27,7 @@ function StatusPill({ card: { isSoldOut, flash, price } }) {
   const { t } = useTranslation();
   if (isSoldOut) return <Pill solid tone="neutral" label={t('productCard.soldOut')} />;
   if (!flash) return null;
-  const percent = getDiscountPercent({ regularPrice: flash.regularPrice, salePrice: price });
-  return percent > 0 ? <Pill solid tone="slash" icon="flash" label={`−${percent}%`} /> : null;
+  return <DiscountPill sale={{ regularPrice: flash.regularPrice, salePrice: price }} />;
 }
 
 function PriceLines({ card: { price, flash, unit, tier, minQty } }) {
