@@ -11,6 +11,12 @@ export function getPollDeadline(payment) {
   return payment.createdAt + PAYMENT_POLL_TIMEOUT_MS;
 }
 
+/** Returns why `amount` cannot confirm `order`, or null if it can. */
+export function findStrayCause(order, amount) {
+  if (order.status !== 'placed') return order.confirmedAt ? 'duplicatePayment' : 'latePayment';
+  return amount === order.total ? null : 'wrongAmount';
+}
+
 /** Returns the status of a payment whose money has all arrived. */
 export function getReceivedStatus({ receivedAmount, refundedAmount }) {
   return refundedAmount > 0 && refundedAmount === receivedAmount ? 'refunded' : 'paid';

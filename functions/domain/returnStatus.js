@@ -31,6 +31,11 @@ export function getReturnState(status, actor, now) {
   return { status, escalateAt, appealDeadline, isOpen: escalateAt !== null || isAppealable };
 }
 
+/** Tests whether `refundAmount` is, or may still become, owed to the buyer. */
+export function hasRefund({ isOpen, refundId }) {
+  return isOpen || refundId !== null;
+}
+
 export function canAppealReturn({ appealDeadline }, now) {
   return appealDeadline !== null && now < appealDeadline;
 }

@@ -2,6 +2,7 @@ import { sumBy } from './collections.js';
 import { findTextProblem } from './validation.js';
 
 export const MAX_STARS = 5;
+export const STAR_VALUES = [5, 4, 3, 2, 1];
 export const MAX_REVIEW_LENGTH = 1000;
 
 /** A delivered line takes one review, also after it is returned. */

@@ -1,15 +1,10 @@
+import { findStrayCause } from '@fyeka/domain/paymentStatus';
 import { notifyProfile } from '../inbox/notifyProfile.js';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
 import { confirmOrder } from '../orders/confirmOrder.js';
 import { refreshOrder } from '../orders/orderState.js';
 import { createRefund } from '../refunds/createRefund.js';
 import { describePaymentFailed, describeStrayPayment } from './notifications.js';
-
-/** Returns why `amount` cannot confirm `order`, or null if it can. */
-function findStrayCause(order, amount) {
-  if (order.status !== 'placed') return order.confirmedAt ? 'duplicatePayment' : 'latePayment';
-  return amount === order.total ? null : 'wrongAmount';
-}
 
 async function recordStrayPayment(transaction, { order, payment, amount, cause }) {
   const refundId = `stray_${payment.id}`;

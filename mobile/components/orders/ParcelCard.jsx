@@ -2,8 +2,11 @@ import { getCashDue } from '@fyeka/domain/fulfilment';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import ParcelReturns from '../returns/ParcelReturns';
+import ReviewAction from '../reviews/ReviewAction';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
+import Column from '../ui/Column';
 import Notice from '../ui/Notice';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -16,6 +19,7 @@ import ParcelTimeline from './ParcelTimeline';
 export default function ParcelCard({ parcel, index, parcelCount }) {
   const { t } = useTranslation();
   const { storeId, storeName, status } = parcel;
+  const isDelivered = Boolean(parcel.deliveredAt);
   const cashDue = getCashDue(parcel);
   const title =
     parcelCount > 1
@@ -32,12 +36,12 @@ export default function ParcelCard({ parcel, index, parcelCount }) {
       </Row>
       <ParcelTimeline parcel={parcel} />
       {parcel.lines.map((line) => (
-        <OrderLineRow
-          key={line.id}
-          line={line}
-          onPress={() => router.push(`/product/${line.productId}`)}
-        />
+        <Column key={line.id}>
+          <OrderLineRow line={line} onPress={() => router.push(`/product/${line.productId}`)} />
+          {isDelivered && <ReviewAction parcel={parcel} line={line} />}
+        </Column>
       ))}
+      {isDelivered && <ParcelReturns parcel={parcel} />}
       {cashDue > 0 && (
         <Notice
           tone="waiting"

@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import RequireAccount from '../../../components/account/RequireAccount';
+import NewReturnScreen from '../../../components/returns/NewReturnScreen';
+
+export default function NewReturnRoute() {
+  const { t } = useTranslation();
+  const { parcelId } = useLocalSearchParams();
+  return (
+    <RequireAccount title={t('returns.request')}>
+      <NewReturnScreen parcelId={parcelId} />
+    </RequireAccount>
+  );
+}

@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useQueueLengths } from '../../hooks/useQueues';
+import { formatQueueCount } from '../../lib/fulfilment';
+import { QUEUES } from '../../lib/queues';
+import Card from '../ui/Card';
+import ListItem from '../ui/ListItem';
+import ListSkeleton from '../ui/ListSkeleton';
+import Pill from '../ui/Pill';
+import QueryView from '../ui/QueryView';
+import Row from '../ui/Row';
+
+const QUEUE_ENTRIES = Object.entries(QUEUES);
+
+/** A link to each of the operator's queues, with its length. */
+export default function QueueList() {
+  const { t } = useTranslation();
+  const query = useQueueLengths();
+  return (
+    <QueryView query={query} skeleton={<ListSkeleton rowCount={QUEUE_ENTRIES.length} />}>
+      {(lengths) => (
+        <Card>
+          {QUEUE_ENTRIES.map(([name, { icon, tone }]) => (
+            <ListItem
+              key={name}
+              icon={icon}
+              tone={tone}
+              title={t(`queues.${name}.title`)}
+              subtitle={t(`queues.${name}.subtitle`)}
+              trailing={
+                <Row>
+                  <Pill
+                    label={formatQueueCount(lengths[name])}
+                    tone={lengths[name] > 0 ? 'waiting' : 'neutral'}
+                  />
+                </Row>
+              }
+              onPress={() => router.push(`/admin/queue/${name}`)}
+            />
+          ))}
+        </Card>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRefreshQueueLengths } from '../../hooks/useQueues';
+import OfflineNotice from '../account/OfflineNotice';
+import Header from '../ui/Header';
+import Screen from '../ui/Screen';
+import QueueList from './QueueList';
+
+export default function QueuesScreen() {
+  const { t } = useTranslation();
+  const refreshLengths = useRefreshQueueLengths();
+  return (
+    <Screen header={<Header large title={t('tabs.queues')} />} onRefresh={refreshLengths}>
+      <OfflineNotice />
+      <QueueList />
+    </Screen>
+  );
+}

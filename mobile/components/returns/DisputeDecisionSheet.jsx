@@ -1,0 +1,62 @@
+import { findDecisionProblem } from '@fyeka/domain/returnStatus';
+import { useTranslation } from 'react-i18next';
+
+import { useActionForm } from '../../hooks/useActionForm';
+import { useDecideDispute } from '../../hooks/useReturns';
+import Button from '../ui/Button';
+import TextField from '../ui/form/TextField';
+import Sheet from '../ui/Sheet';
+import { showToast } from '../ui/showToast';
+import OptionCardField from './OptionCardField';
+
+const DECISION_ICONS = {
+  approve: 'cube-outline',
+  refund: 'cash-outline',
+  voidDelivery: 'remove-circle-outline',
+  reject: 'close-circle-outline',
+};
+
+export default function DisputeDecisionSheet({ returnRequest, decisions, onClose }) {
+  const { t } = useTranslation();
+  const form = useActionForm({
+    defaultValues: { decision: null, note: '' },
+    toInput: (values) => ({ ...values, returnId: returnRequest.id }),
+    check: findDecisionProblem,
+    action: useDecideDispute(),
+    onSuccess: () => {
+      onClose();
+      showToast(t('queues.disputes.done'));
+    },
+  });
+
+  return (
+    <Sheet
+      visible
+      title={t('returns.decide')}
+      isDirty={Boolean(form.formState.dirtyFields.note)}
+      onClose={onClose}
+      footer={<Button label={t('queues.disputes.submit')} onPress={form.submit} />}
+    >
+      <OptionCardField
+        control={form.control}
+        name="decision"
+        label={t('queues.disputes.finalDecision')}
+        options={decisions.map((value) => ({
+          value,
+          icon: DECISION_ICONS[value],
+          title: t(`queues.disputes.decision.${value}.title`, {
+            amount: returnRequest.refundAmount,
+          }),
+          subtitle: t(`queues.disputes.decision.${value}.subtitle`),
+        }))}
+      />
+      <TextField
+        multiline
+        control={form.control}
+        name="note"
+        label={t('queues.disputes.note')}
+        hint={t('queues.disputes.noteHint')}
+      />
+    </Sheet>
+  );
+}

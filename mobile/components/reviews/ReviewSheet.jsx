@@ -1,0 +1,56 @@
+import { findReviewProblem } from '@fyeka/domain/reviews';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useActionForm } from '../../hooks/useActionForm';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSubmitReview } from '../../hooks/useReviews';
+import OfflineNotice from '../account/OfflineNotice';
+import LineItem from '../shop/LineItem';
+import Button from '../ui/Button';
+import Field from '../ui/form/Field';
+import TextField from '../ui/form/TextField';
+import Sheet from '../ui/Sheet';
+import { showToast } from '../ui/showToast';
+import Stars from '../ui/Stars';
+
+export default function ReviewSheet({ parcelId, line, onClose }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const form = useActionForm({
+    defaultValues: { stars: 0, text: '' },
+    toInput: (values) => ({ ...values, parcelId, lineId: line.id }),
+    check: findReviewProblem,
+    action: useSubmitReview(),
+    onSuccess: () => {
+      onClose();
+      showToast(t('reviews.form.done'));
+    },
+  });
+  const { field, fieldState } = useController({ control: form.control, name: 'stars' });
+
+  return (
+    <Sheet
+      visible
+      title={t('reviews.write')}
+      isDirty={Boolean(form.formState.dirtyFields.text)}
+      onClose={onClose}
+      footer={
+        <Button label={t('reviews.form.submit')} disabled={!isOnline} onPress={form.submit} />
+      }
+    >
+      <OfflineNotice />
+      <LineItem line={line} />
+      <Field label={t('reviews.form.stars')} error={fieldState.error?.message}>
+        <Stars value={field.value} onChange={field.onChange} />
+      </Field>
+      <TextField
+        multiline
+        control={form.control}
+        name="text"
+        label={t('reviews.form.text')}
+        hint={t('reviews.form.textHint')}
+      />
+    </Sheet>
+  );
+}

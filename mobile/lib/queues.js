@@ -1,0 +1,43 @@
+import { getServerTime } from './clock';
+import { countDocuments, listDocuments } from './firestore';
+
+// Firestore bills a count of up to 1,000 documents as one read.
+const MAX_QUEUE_COUNT = 1000;
+
+/**
+ * The operator's queues, in display order. Each has the route `/admin/queue/<name>` and the texts
+ * `queues.<name>.title`, `.subtitle` and `.empty`. It is listed by `sortField`, oldest first.
+ */
+export const QUEUES = {
+  transfers: {
+    collection: 'orders',
+    getFilters: () => [
+      ['paymentMethod', '==', 'bank'],
+      ['status', '==', 'placed'],
+    ],
+    icon: 'business-outline',
+    tone: 'transit',
+  },
+  refunds: {
+    collection: 'refunds',
+    getFilters: () => [['status', '==', 'due']],
+    icon: 'arrow-undo-outline',
+    tone: 'success',
+  },
+  disputes: {
+    collection: 'returns',
+    getFilters: (now) => [['escalateAt', '<=', now]],
+    sortField: 'escalateAt',
+    icon: 'shield-checkmark-outline',
+    tone: 'slash',
+  },
+};
+
+function describeQueue(name) {
+  const { collection, getFilters, sortField = 'createdAt' } = QUEUES[name];
+  return { collection, where: getFilters(getServerTime()), orderBy: [[sortField, 'asc']] };
+}
+
+export const listQueueItems = (name, cursor) => listDocuments(describeQueue(name), cursor);
+export const countQueueItems = (name) =>
+  countDocuments({ ...describeQueue(name), limit: MAX_QUEUE_COUNT });
