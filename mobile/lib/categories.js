@@ -2,5 +2,5 @@ import { callServer } from './server';
 
 export const fetchCategories = async () => (await callServer('listCategories')).categories;
 export const saveCategory = (input) => callServer('saveCategory', input);
-export const moveCategory = (input) => callServer('moveCategory', input);
+export const moveCategoryUp = (input) => callServer('moveCategoryUp', input);
 export const deleteCategory = (input) => callServer('deleteCategory', input);

@@ -63,13 +63,13 @@ export function saveCategory(context, { categoryId, parentId, ...names }) {
   });
 }
 
-/** Swaps a category with the sibling before or after it, if there is one. */
-export function moveCategory(context, { categoryId, direction }) {
+/** Swaps a category with the sibling before it, if there is one. */
+export function moveCategoryUp(context, { categoryId }) {
   return runCategoryTransaction(context, async (transaction, categories) => {
     const category = await transaction.getRequired(`categories/${categoryId}`);
     const siblings = categories.filter(({ parentId }) => parentId === category.parentId);
     const index = siblings.findIndex(({ id }) => id === categoryId);
-    const sibling = siblings[direction === 'up' ? index - 1 : index + 1];
+    const sibling = siblings[index - 1];
     if (!sibling) return;
     transaction.update(`categories/${category.id}`, { position: sibling.position });
     transaction.update(`categories/${sibling.id}`, { position: category.position });

@@ -1,7 +1,7 @@
 import { emptySchema } from '../../core/schemas.js';
-import { deleteCategory, moveCategory, saveCategory } from './editCategories.js';
+import { deleteCategory, moveCategoryUp, saveCategory } from './editCategories.js';
 import { listCategories } from './listCategories.js';
-import { deleteCategorySchema, moveCategorySchema, saveCategorySchema } from './schemas.js';
+import { categoryIdSchema, saveCategorySchema } from './schemas.js';
 
 export const callables = {
   listCategories: {
@@ -10,6 +10,6 @@ export const callables = {
     run: async ({ db }) => ({ categories: await listCategories(db) }),
   },
   saveCategory: { roles: ['admin'], schema: saveCategorySchema, run: saveCategory },
-  moveCategory: { roles: ['admin'], schema: moveCategorySchema, run: moveCategory },
-  deleteCategory: { roles: ['admin'], schema: deleteCategorySchema, run: deleteCategory },
+  moveCategoryUp: { roles: ['admin'], schema: categoryIdSchema, run: moveCategoryUp },
+  deleteCategory: { roles: ['admin'], schema: categoryIdSchema, run: deleteCategory },
 };

@@ -9,9 +9,4 @@ export const saveCategorySchema = z.strictObject({
   nameSw: createTextSchema(MAX_CATEGORY_NAME_LENGTH),
 });
 
-export const moveCategorySchema = z.strictObject({
-  categoryId: idSchema,
-  direction: z.enum(['up', 'down']),
-});
-
-export const deleteCategorySchema = z.strictObject({ categoryId: idSchema });
+export const categoryIdSchema = z.strictObject({ categoryId: idSchema });

@@ -7,7 +7,7 @@ export function applyForStore(context, { name, region, phone }) {
   throwIfProblem(findStoreNameProblem(name));
   const ownerId = context.caller.id;
 
-  return runTransaction(context, async (transaction) => {
+  async function createStore(transaction) {
     const owner = await transaction.get(`profiles/${ownerId}`);
     if (owner.storeId) throw createRefusal('storeExists');
 
@@ -27,5 +27,7 @@ export function applyForStore(context, { name, region, phone }) {
     transaction.create(`storeContacts/${storeId}`, { ownerId, phone });
     transaction.update(`profiles/${ownerId}`, { storeId });
     return { storeId };
-  });
+  }
+
+  return runTransaction(context, createStore, { queueKeys: [`profiles/${ownerId}`] });
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCategories } from '../../hooks/useCategories';
-import { useMoveCategory } from '../../hooks/useCategoryActions';
+import { useMoveCategoryUp } from '../../hooks/useCategoryActions';
 import ProductPicture from '../shop/ProductPicture';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -18,7 +18,7 @@ import CategorySheet from './CategorySheet';
 
 function CategoryItem({ category, isFirst, onEdit }) {
   const { t } = useTranslation();
-  const move = useMoveCategory();
+  const move = useMoveCategoryUp();
   const { id: categoryId, name, nameSw, parentId } = category;
   return (
     <ListItem
@@ -34,7 +34,7 @@ function CategoryItem({ category, isFirst, onEdit }) {
           color="secondary"
           label={t('adminCategories.moveUp', { name })}
           disabled={isFirst || move.isPending}
-          onPress={() => move.run({ categoryId, direction: 'up' })}
+          onPress={() => move.run({ categoryId })}
         />
       }
     />
