@@ -22,27 +22,35 @@ async function uploadPhotos(demo, seller, picture) {
   return urls;
 }
 
-async function createStoreProducts(demo, storeKey, subcategoryIds) {
+async function prepareListings(demo, storeKey) {
   const seller = demo.accounts[DEMO_STORES[storeKey].owner];
-  const { default: listings } = await import(`../catalog/products/${storeKey}.js`);
-  const products = {};
-  for (const [key, { category, picture, ...fields }] of Object.entries(listings)) {
-    products[key] = await demo.createProduct(seller, {
-      ...fields,
-      categoryId: subcategoryIds[category] ?? category,
-      images: await uploadPhotos(demo, seller, picture),
-    });
+  const { default: products } = await import(`../catalog/products/${storeKey}.js`);
+  const listings = [];
+  for (const [key, { category, picture, ...fields }] of Object.entries(products)) {
+    const images = await uploadPhotos(demo, seller, picture);
+    listings.push({ key, seller, category, index: listings.length, fields: { ...fields, images } });
   }
-  return products;
+  return listings;
 }
 
 /** Fills `demo.products`, by the keys in dev/demo/catalog/products/. */
 export async function seedDemoData(demo) {
   await demo.runInPast({ days: LISTED_DAYS_AGO }, async () => {
     const subcategoryIds = await createSubcategories(demo);
-    const productsByStore = await Promise.all(
-      Object.keys(DEMO_STORES).map((key) => createStoreProducts(demo, key, subcategoryIds)),
+    const listingsByStore = await Promise.all(
+      Object.keys(DEMO_STORES).map((storeKey) => prepareListings(demo, storeKey)),
     );
-    Object.assign(demo.products, ...productsByStore);
+    const listings = listingsByStore.flat();
+
+    // The stores alternate, and each one's first product is its newest. The calls are sequential
+    // because the emulator locks a whole collection for a query in a transaction.
+    const products = {};
+    for (const { key, seller, category, fields } of listings.toSorted(
+      (a, b) => b.index - a.index,
+    )) {
+      const categoryId = subcategoryIds[category] ?? category;
+      products[key] = await demo.createProduct(seller, { ...fields, categoryId });
+    }
+    for (const { key } of listings) demo.products[key] = products[key];
   });
 }
