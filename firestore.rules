@@ -233,6 +233,10 @@ service cloud.firestore {
       allow read: if isOperator() || ownsStore(resource.data.storeId);
     }
 
+    match /audits/{auditId} {
+      allow read: if isOperator();
+    }
+
     // Operator console
 
     match /operatorActions/{actionId} {

@@ -3,7 +3,8 @@ import { getKeptAmount } from './lineAmounts.js';
 import { getPercentage } from './money.js';
 
 export const COMMISSION_PERCENT = 3;
-export const MIN_PAYOUT_AMOUNT = 10_000;
+// Per IP address, which mobile carriers share between many people.
+export const MAX_REFERRAL_GUESSES_PER_HOUR = 100;
 
 /** Returns the commission on the goods kept, excluding those from the earner's own store. */
 export function getCommissionAmount(parcels, earnerId) {
@@ -20,4 +21,8 @@ export function getCommissionConfirmTime(parcels) {
     .filter((parcel) => parcel.status !== 'cancelled')
     .map((parcel) => parcel.returnDeadline);
   return deadlines.length > 0 && deadlines.every(Boolean) ? Math.max(...deadlines) : null;
+}
+
+export function canConfirmCommission({ status, hasOpenReturn, confirmAt }, now) {
+  return status === 'pending' && !hasOpenReturn && confirmAt !== null && now >= confirmAt;
 }

@@ -3,6 +3,7 @@ import { getDocument, listDocuments } from '../../functions/core/documents.js';
 import { SETTINGS_PATH } from '../../functions/core/settings.js';
 import * as accountBuilders from './accountBuilders.js';
 import * as dealBuilders from './dealBuilders.js';
+import * as moneyBuilders from './moneyBuilders.js';
 import * as orderBuilders from './orderBuilders.js';
 import * as returnBuilders from './returnBuilders.js';
 import * as slashBuilders from './slashBuilders.js';
@@ -37,6 +38,7 @@ export function createShopDriver(server, settlePayment) {
   for (const [name, builder] of Object.entries({
     ...accountBuilders,
     ...dealBuilders,
+    ...moneyBuilders,
     ...orderBuilders,
     ...returnBuilders,
     ...slashBuilders,

@@ -10,7 +10,8 @@ export async function syncCommission(transaction, order, parcels) {
 
   const amount = getCommissionAmount(parcels, order.referrerId);
   if (amount === 0) {
-    if (storedCommission) transaction.update(path, { status: 'void', confirmAt: null });
+    const changes = { status: 'void', confirmAt: null, hasOpenReturn: false };
+    if (storedCommission) transaction.update(path, changes);
     return;
   }
   transaction.set(path, {
@@ -21,6 +22,7 @@ export async function syncCommission(transaction, order, parcels) {
     status: 'pending',
     confirmAt: getCommissionConfirmTime(parcels),
     hasOpenReturn: parcels.some((parcel) => parcel.openReturnCount > 0),
+    payoutSequence: null,
     payoutId: null,
     createdAt: order.confirmedAt,
   });

@@ -2,12 +2,12 @@ import { buildLedgerLegs } from '@fyeka/domain/ledgerLegs';
 
 /**
  * Where each account's running balance is stored. The platform's own accounts have none:
- * one shared document would serialize every order.
+ * one shared document would serialize every order. `net` lets a query find the stores in debt.
  */
 export const BALANCE_FIELDS = {
-  sellerPending: { collection: 'storeBalances', field: 'pending' },
-  sellerAvailable: { collection: 'storeBalances', field: 'available' },
-  earner: { collection: 'earnerBalances', field: 'available' },
+  sellerPending: { collection: 'storeBalances', fields: ['pending', 'net'] },
+  sellerAvailable: { collection: 'storeBalances', fields: ['available', 'net'] },
+  earner: { collection: 'earnerBalances', fields: ['available'] },
 };
 
 /**
@@ -26,10 +26,11 @@ export function postLedgerEntry(transaction, kind, causeId, details) {
   const totals = {};
   for (const { account, ownerId, amount } of legs) {
     totals[account] = (totals[account] ?? 0) + amount;
-    const balance = BALANCE_FIELDS[account];
+    const { collection, fields = [] } = BALANCE_FIELDS[account] ?? {};
     // A stored balance is what the platform owes, so a credit raises it.
-    if (balance)
-      transaction.increment(`${balance.collection}/${ownerId}`, { [balance.field]: -amount });
+    for (const field of fields) {
+      transaction.increment(`${collection}/${ownerId}`, { [field]: -amount });
+    }
   }
 
   const { orderId = null, orderNumber = null, storeId = null, earnerId = null } = details;
