@@ -25,7 +25,7 @@ export function getReceivedStatus({ receivedAmount, refundedAmount }) {
 /** Derives the fields of a cash payment: cash is collected parcel by parcel, on delivery. */
 export function getCashPaymentState({ refundedAmount }, parcels) {
   const liveParcels = parcels.filter((parcel) => parcel.status !== 'cancelled');
-  if (liveParcels.length === 0) return { status: 'failed' };
+  if (liveParcels.length === 0) return { status: 'failed', receivedAmount: 0 };
 
   const deliveredParcels = liveParcels.filter((parcel) => parcel.deliveredAt);
   const receivedAmount = sumBy(deliveredParcels, (parcel) => parcel.total);

@@ -52,3 +52,12 @@ export async function settleRefund(shop, refundId, { operator, ...fields } = {})
   await shop.call(operator ?? (await shop.createOperator()), 'settleRefund', input);
   return shop.getDocument(`refunds/${refundId}`);
 }
+
+export async function decideDispute(shop, operator, { id }, decision) {
+  await shop.call(operator, 'decideDispute', {
+    returnId: id,
+    decision,
+    note: 'We called both sides.',
+  });
+  return shop.getDocument(`returns/${id}`);
+}

@@ -1,38 +1,48 @@
 import { findParcelLine } from '@fyeka/domain/returnRequest';
 import { canReviewLine } from '@fyeka/domain/reviews';
 import { getFirstName } from '@fyeka/domain/text';
+import { getDocument } from '../../core/documents.js';
 import { deriveId } from '../../core/ids.js';
 import { createRefusal } from '../../core/refusal.js';
-import { runParcelTransaction } from '../orders/runParcelTransaction.js';
+import { runTransaction } from '../../core/transaction.js';
 import { changeRating } from './changeRating.js';
 
-/** Posts the one review of a delivered line. Sending the same review again does nothing. */
-export function submitReview(context, { parcelId, lineId, stars, text }) {
-  const { caller, now } = context;
+async function createReview(transaction, { parcelId, lineId, stars, text }) {
+  const { caller, now } = transaction.context;
   const reviewId = deriveId(parcelId, lineId);
-  const isAccessible = (parcel) => parcel.profileId === caller.id;
+  const [parcel, storedReview] = await transaction.getAll([
+    `parcels/${parcelId}`,
+    `reviews/${reviewId}`,
+  ]);
+  if (storedReview?.stars === stars && storedReview.text === text) return { reviewId };
 
-  return runParcelTransaction(context, { parcelId, isAccessible }, async (transaction, parcel) => {
-    const reviewedLine = findParcelLine(parcel, lineId);
-    if (!reviewedLine) throw createRefusal('notFound');
-    const storedReview = await transaction.get(`reviews/${reviewId}`);
-    if (storedReview?.stars === stars && storedReview.text === text) return { reviewId };
-    if (!canReviewLine(parcel, reviewedLine)) {
-      throw createRefusal(reviewedLine.reviewId ? 'alreadyReviewed' : 'parcelNotDelivered');
-    }
+  const reviewedLine = findParcelLine(parcel, lineId);
+  if (!canReviewLine(parcel, reviewedLine)) {
+    throw createRefusal(reviewedLine.reviewId ? 'alreadyReviewed' : 'parcelNotDelivered');
+  }
+  const review = transaction.create(`reviews/${reviewId}`, {
+    productId: reviewedLine.productId,
+    orderId: parcel.orderId,
+    profileId: caller.id,
+    firstName: getFirstName(caller.name),
+    stars,
+    text,
+    createdAt: now,
+  });
+  const lines = parcel.lines.map((line) => (line.id === lineId ? { ...line, reviewId } : line));
+  transaction.update(`parcels/${parcelId}`, { lines });
+  await changeRating(transaction, review, 1);
+  return { reviewId };
+}
 
-    const review = transaction.create(`reviews/${reviewId}`, {
-      productId: reviewedLine.productId,
-      orderId: parcel.orderId,
-      profileId: caller.id,
-      firstName: getFirstName(caller.name),
-      stars,
-      text,
-      createdAt: now,
-    });
-    const lines = parcel.lines.map((line) => (line.id === lineId ? { ...line, reviewId } : line));
-    transaction.update(`parcels/${parcelId}`, { lines });
-    await changeRating(transaction, review, 1);
-    return { reviewId };
+/** Posts the one review of a delivered line. Sending the same review again does nothing. */
+export async function submitReview(context, input) {
+  const parcelPath = `parcels/${input.parcelId}`;
+  const parcel = await getDocument(context.db, parcelPath);
+  const line = parcel?.profileId === context.caller.id && findParcelLine(parcel, input.lineId);
+  if (!line) throw createRefusal('notFound');
+
+  return runTransaction(context, (transaction) => createReview(transaction, input), {
+    queueKeys: [parcelPath, `products/${line.productId}`],
   });
 }

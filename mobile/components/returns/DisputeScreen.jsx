@@ -28,7 +28,7 @@ function DisputeNotice({ returnRequest, isEscalated }) {
       <Notice
         {...RETURN_STATUS_STYLES.received}
         title={t('orders.refunds.due', { amount: returnRequest.refundAmount })}
-        actionLabel={t('queues.refunds.action')}
+        actionLabel={t('queues.disputes.openRefunds')}
         onAction={() => router.push('/admin/queue/refunds')}
       />
     );
