@@ -1,0 +1,85 @@
+import { test } from 'node:test';
+import { DAY_MS, HOUR_MS } from '@fyeka/domain/time';
+import fc from 'fast-check';
+import { assertInvariants } from './trading/invariants.js';
+import { createMarket, VOUCHERS } from './trading/market.js';
+import { STEPS } from './trading/steps.js';
+
+const STEP_COUNT = 50;
+const RUN_COUNT = Number(process.env.FYEKA_TRADING_RUNS ?? 1);
+const SEED = Number(process.env.FYEKA_TRADING_SEED ?? 1);
+
+// The steps that others depend on are drawn more often. Every other step has weight 1.
+const STEP_WEIGHTS = {
+  placeDeliveredOrder: 4,
+  advanceParcel: 3,
+  advanceTime: 3,
+  requestReturn: 3,
+  acceptReturn: 3,
+  requestSellerPayout: 2,
+  settlePayout: 2,
+  settleRefund: 2,
+};
+
+// The refusals that a valid sequence can meet. Any other one fails the test.
+const EXPECTED_REFUSALS = [
+  'payoutAlreadyOpen',
+  'payoutBelowMinimum',
+  'payoutHeldForDebt',
+  'cashLimit',
+  'storeTakesNoCash',
+  'slashAlreadyStarted',
+  'slashOrderOpen',
+  'tooManySlashes',
+  'tooManyCuts',
+  'soldOut',
+];
+
+const itemArbitrary = fc.record({
+  productIndex: fc.nat(3),
+  variantIndex: fc.nat(1),
+  qty: fc.integer({ min: 1, max: 4 }),
+});
+
+const stepArbitrary = fc.record({
+  name: fc.oneof(
+    ...Object.keys(STEPS).map((name) => ({
+      arbitrary: fc.constant(name),
+      weight: STEP_WEIGHTS[name] ?? 1,
+    })),
+  ),
+  index: fc.nat(59),
+  items: fc.uniqueArray(itemArbitrary, {
+    minLength: 1,
+    maxLength: 3,
+    selector: (item) => item.productIndex,
+  }),
+  paymentMethod: fc.constantFrom('mobile', 'cod', 'bank'),
+  voucherCode: fc.constantFrom(undefined, ...VOUCHERS.map(({ code }) => code)),
+  hasSlash: fc.constantFrom(false, false, true),
+  isPartial: fc.boolean(),
+  restock: fc.boolean(),
+  durationMs: fc.constantFrom(HOUR_MS, 4 * DAY_MS, 7 * DAY_MS),
+});
+
+async function runSequence(steps) {
+  const market = await createMarket();
+  for (const { name, ...choices } of steps) {
+    try {
+      await STEPS[name](market, choices);
+    } catch (error) {
+      if (!EXPECTED_REFUSALS.includes(error.details?.reason)) throw error;
+    }
+    await assertInvariants(market.shop);
+  }
+}
+
+test('the books stay right after every step of a random trading sequence', async () => {
+  const sequenceArbitrary = fc.array(stepArbitrary, {
+    minLength: STEP_COUNT,
+    maxLength: STEP_COUNT,
+  });
+  // Shrinking would replay the sequence on the emulator hundreds of times.
+  const parameters = { seed: SEED, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true };
+  await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), parameters);
+});
