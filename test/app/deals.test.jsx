@@ -55,9 +55,9 @@ test("a sale leaves the strip when it ends by the server's clock", () => {
   expect(screen.queryByText('Flash sale')).toBeNull();
 });
 
-test('a voucher that ends at midnight shows its last day', () => {
+test('a voucher that ends at midnight shows its last day', async () => {
   renderWithProviders(<VoucherBanners showAll vouchers={[VOUCHER]} />);
-  expect(screen.getByText(/Until 31 Mar 2027/)).toBeVisible();
+  expect(await screen.findByText(/Until 31 Mar 2027/)).toBeVisible();
 });
 
 test('Use puts the voucher code in the cart', () => {

@@ -15,14 +15,16 @@ export function queryDeals({ db, now }, type, status) {
 
 /** Reads one page of `query` on `collection`. A cursor is the id of the last document read. */
 export async function readPage(db, { collection, query, cursor, pageSize }) {
-  let pageQuery = query.limit(pageSize);
+  // The extra document shows whether there is a next page.
+  let pageQuery = query.limit(pageSize + 1);
   if (cursor) {
     const snapshot = await db.collection(collection).doc(cursor).get();
     if (!snapshot.exists) throw createRefusal('invalidInput', { field: 'cursor' });
     pageQuery = pageQuery.startAfter(snapshot);
   }
-  const items = await listDocuments(pageQuery);
-  return { items, cursor: items.length === pageSize ? items.at(-1).id : null };
+  const documents = await listDocuments(pageQuery);
+  const items = documents.slice(0, pageSize);
+  return { items, cursor: documents.length > pageSize ? items.at(-1).id : null };
 }
 
 export async function getDocumentsById(db, collection, ids) {

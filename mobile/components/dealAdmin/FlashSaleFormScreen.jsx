@@ -100,7 +100,7 @@ export default function FlashSaleFormScreen() {
         />
         {problem?.reason === 'saleAboveTier' && <LimitOffer form={form} problem={problem} />}
       </Card>
-      <ScheduleFields control={control} />
+      <ScheduleFields form={form} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useStopDeal } from '../../hooks/useOperatorDeals';
 import { useServerTime } from '../../hooks/useServerTime';
+import { formatDateTime } from '../../lib/dates';
 import { getErrorMessage } from '../../lib/errors';
 import { formatDealEnd } from '../deals/dealText';
 import Button from '../ui/Button';
@@ -27,7 +28,7 @@ const STATUS_TONES = {
 
 function DealUsage({ type, deal }) {
   const { t } = useTranslation();
-  const { qtySold, qtyLimit, used, totalUses } = deal;
+  const { qtySold, qtyLimit, used, totalUses, startAt, endAt, stoppedAt } = deal;
   const progress =
     type === 'vouchers'
       ? { value: used, max: totalUses, label: t('dealAdmin.used', { used, totalUses }) }
@@ -38,7 +39,9 @@ function DealUsage({ type, deal }) {
       <Row wrap justify="space-between" gap="xs">
         <Text variant="captionStrong">{progress.label}</Text>
         <Text variant="caption" color="secondary">
-          {t('dealAdmin.period', { startAt: deal.startAt, end: formatDealEnd(deal.endAt) })}
+          {stoppedAt
+            ? formatDateTime(stoppedAt)
+            : t('dealAdmin.period', { startAt, end: formatDealEnd(endAt) })}
         </Text>
       </Row>
     </>

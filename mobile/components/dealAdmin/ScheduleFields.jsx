@@ -9,7 +9,7 @@ import SwitchField from '../ui/form/SwitchField';
 import TimeField from '../ui/form/TimeField';
 import Text from '../ui/Text';
 
-export default function ScheduleFields({ control }) {
+export default function ScheduleFields({ form: { control, getValues, setValue } }) {
   const { t } = useTranslation();
   const { startDate, isAllDay, repeatDaily, hasNoEnd } = useWatch({ control, name: 'schedule' });
   const rules = { required: t('errors.required') };
@@ -19,6 +19,10 @@ export default function ScheduleFields({ control }) {
     label: t(`dealAdmin.schedule.${name}`),
   });
 
+  function advanceEndDate({ target: { value: date } }) {
+    if (date > getValues('schedule.endDate')) setValue('schedule.endDate', date);
+  }
+
   return (
     <Card gap="md">
       <Text variant="heading">{t('dealAdmin.schedule.title')}</Text>
@@ -27,7 +31,7 @@ export default function ScheduleFields({ control }) {
       {repeatDaily && <SwitchField {...getFieldProps('hasNoEnd')} />}
       <DateField
         {...getFieldProps('startDate')}
-        rules={rules}
+        rules={{ ...rules, onChange: advanceEndDate }}
         min={getLocalDate(getServerTime())}
       />
       {!isAllDay && <TimeField {...getFieldProps('startTime')} rules={rules} />}

@@ -103,7 +103,7 @@ export default function VoucherFormScreen() {
         <QuantityField {...getFieldProps('usesPerUser')} />
         <SwitchField {...getFieldProps('listed')} hint={t('dealAdmin.vouchers.listedHint')} />
       </Card>
-      <ScheduleFields control={form.control} />
+      <ScheduleFields form={form} />
     </Screen>
   );
 }

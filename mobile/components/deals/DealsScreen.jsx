@@ -67,6 +67,8 @@ export default function DealsScreen() {
   const firstPageSales = useDealsByStatus(deals.firstPage?.items).liveDeals;
   const [topDeal] = [...firstPageSales].sort(compareDiscounts);
   const otherSales = liveDeals.filter((sale) => sale.id !== topDeal?.id);
+  const liveProductIds = new Set(liveDeals.map((sale) => sale.productId));
+  const upcomingSales = scheduledDeals.filter((sale) => !liveProductIds.has(sale.productId));
 
   return (
     <Screen scroll={false} header={<Header large title={t('tabs.deals')} />}>
@@ -87,7 +89,7 @@ export default function DealsScreen() {
         }
         footer={
           <>
-            <UpcomingSection sales={scheduledDeals} />
+            <UpcomingSection sales={upcomingSales} />
             <SlashSection />
           </>
         }

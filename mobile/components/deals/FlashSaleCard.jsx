@@ -47,18 +47,21 @@ export default function FlashSaleCard({ sale, compact, isUpcoming, showEnd = tru
             {formatMoney(sale.regularPrice)}
           </Text>
         )}
-        {isUpcoming ? (
-          <Text variant="captionStrong" color="brand">
-            {t('deals.starts', { when: formatDealTime(sale.startAt) })}
-          </Text>
-        ) : (
-          <SaleProgress sale={sale} note={showEnd && formatDealEnd(sale.endAt)} />
-        )}
+        <Column style={styles.status}>
+          {isUpcoming ? (
+            <Text variant="captionStrong" color="brand">
+              {t('deals.starts', { when: formatDealTime(sale.startAt) })}
+            </Text>
+          ) : (
+            <SaleProgress sale={sale} note={showEnd && formatDealEnd(sale.endAt)} />
+          )}
+        </Column>
       </Column>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  details: { flexGrow: 1, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  status: { marginTop: 'auto', paddingTop: SPACE.xxs },
 });

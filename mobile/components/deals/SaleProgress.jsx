@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import Column from '../ui/Column';
 import ProgressBar from '../ui/ProgressBar';
+import Row from '../ui/Row';
 import Text from '../ui/Text';
 
 export default function SaleProgress({ sale: { qtySold, qtyLeft }, note }) {
@@ -15,9 +16,16 @@ export default function SaleProgress({ sale: { qtySold, qtyLeft }, note }) {
         max={qtyLimit}
         label={t('deals.sold', { qtySold, qtyLimit })}
       />
-      <Text variant="caption" color="secondary">
-        {[t('deals.qtyLeft', { count: qtyLeft }), note].filter(Boolean).join(' · ')}
-      </Text>
+      <Row wrap gap="xxs" justify="space-between">
+        <Text variant="caption" color="secondary">
+          {t('deals.qtyLeft', { count: qtyLeft })}
+        </Text>
+        {note ? (
+          <Text variant="caption" color="secondary">
+            {note}
+          </Text>
+        ) : null}
+      </Row>
     </Column>
   );
 }
