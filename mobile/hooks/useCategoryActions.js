@@ -2,7 +2,8 @@ import { deleteCategory, moveCategoryUp, saveCategory } from '../lib/categories'
 import { useAction } from './useAction';
 import { CATEGORIES_KEY } from './useCategories';
 
-const invalidates = [CATEGORIES_KEY];
+// Home's query, under 'products', includes the categories.
+const invalidates = [CATEGORIES_KEY, ['products']];
 
 export const useSaveCategory = () => useAction(saveCategory, { invalidates });
 export const useMoveCategoryUp = () => useAction(moveCategoryUp, { invalidates });

@@ -8,7 +8,7 @@ import { useAction } from './useAction';
 import { useDocument } from './useDocument';
 import { usePagedList } from './usePagedList';
 
-const invalidates = [['stores'], ['storeContacts']];
+const invalidates = [['stores'], ['storeContacts'], ['products']];
 
 export const useStoresByStatus = (status) => usePagedList(describeStoresByStatus(status));
 export const useStoreContact = (storeId) => useDocument('storeContacts', storeId, { gcTime: 0 });

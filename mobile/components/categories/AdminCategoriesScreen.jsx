@@ -8,6 +8,7 @@ import ProductPicture from '../shop/ProductPicture';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Header from '../ui/Header';
+import Icon from '../ui/Icon';
 import IconButton from '../ui/IconButton';
 import ListItem from '../ui/ListItem';
 import ListSkeleton from '../ui/ListSkeleton';
@@ -27,6 +28,7 @@ function CategoryItem({ category, isFirst, onEdit }) {
       leading={<ProductPicture categoryId={categoryId} size={36} />}
       title={name}
       subtitle={nameSw}
+      trailing={<Icon name="create-outline" color="secondary" />}
       onPress={() => onEdit(category)}
       action={
         <IconButton

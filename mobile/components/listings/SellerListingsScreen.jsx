@@ -113,7 +113,12 @@ export default function SellerListingsScreen() {
           )
         }
       />
-      {stockListing && <StockSheet listing={stockListing} onClose={() => setStockListing(null)} />}
+      {stockListing && (
+        <StockSheet
+          listing={listings.data?.find(({ id }) => id === stockListing.id) ?? stockListing}
+          onClose={() => setStockListing(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -16,22 +16,19 @@ import { formatStock } from './formatStock';
 
 const SIGNS = { add: 1, remove: -1 };
 
+function getStockHolders({ variants, stock, reserved }) {
+  return variants.length > 0 ? variants : [{ id: null, stock, reserved }];
+}
+
 /** Adds or removes units of `listing`, per variant if it has any. */
 export default function StockSheet({ listing, onClose }) {
   const { t } = useTranslation();
   const [requestId] = useState(randomUUID);
   // Fixed when the sheet opens, so that a refetch cannot move a typed number to another variant.
-  const [holders] = useState(
-    listing.variants.length > 0
-      ? listing.variants
-      : [
-          {
-            id: null,
-            name: t('listings.stock.quantity'),
-            stock: listing.stock,
-            reserved: listing.reserved,
-          },
-        ],
+  const [initialHolders] = useState(() => getStockHolders(listing));
+  const currentHolders = getStockHolders(listing);
+  const holders = initialHolders.map(
+    (holder) => currentHolders.find(({ id }) => id === holder.id) ?? holder,
   );
 
   function toInput({ direction, changes }) {
@@ -108,7 +105,7 @@ export default function StockSheet({ listing, onClose }) {
           optional
           control={form.control}
           name={`changes.${index}.difference`}
-          label={holder.name}
+          label={holder.name ?? t('listings.stock.quantity')}
           prefix={direction === 'add' ? '+' : '−'}
           hint={getHint(holder, changes[index])}
         />

@@ -23,7 +23,15 @@ const TILE_SIZE = 80;
  * Uploads up to `maxCount` photos; the form value is the array of their URLs.
  * `purpose` is 'listing' (the first photo is the cover), 'store' or 'return' (offers the camera).
  */
-export default function PhotoField({ control, name, maxCount, purpose, label, hint }) {
+export default function PhotoField({
+  control,
+  name,
+  maxCount,
+  purpose,
+  label,
+  hint,
+  aspectRatio = 1,
+}) {
   const { t } = useTranslation();
   const photos = usePhotoField({ control, name, purpose });
   const [openUrl, setOpenUrl] = useState(null);
@@ -58,7 +66,11 @@ export default function PhotoField({ control, name, maxCount, purpose, label, hi
                 label={t('photos.title', { position: index + 1 })}
                 onPress={() => setOpenUrl(url)}
               >
-                <Picture source={resolveMediaUrl(url)} size={TILE_SIZE}>
+                <Picture
+                  source={resolveMediaUrl(url)}
+                  size={TILE_SIZE}
+                  style={{ width: TILE_SIZE * aspectRatio }}
+                >
                   {hasCover && index === 0 && <Pill solid tone="brand" label={t('photos.cover')} />}
                 </Picture>
               </Touchable>

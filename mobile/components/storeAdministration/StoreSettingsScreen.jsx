@@ -18,6 +18,11 @@ import { showToast } from '../ui/showToast';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import StoreDetailFields from './StoreDetailFields';
 
+const PHOTO_FIELDS = [
+  { name: 'logo', aspectRatio: 1 },
+  { name: 'banner', aspectRatio: 2.25 },
+];
+
 function StoreSettingsForm({ store, phone, header }) {
   const { t } = useTranslation();
   const form = useActionForm({
@@ -53,13 +58,14 @@ function StoreSettingsForm({ store, phone, header }) {
     >
       <OfflineNotice />
       <StoreDetailFields control={form.control} />
-      {['logo', 'banner'].map((name) => (
+      {PHOTO_FIELDS.map(({ name, aspectRatio }) => (
         <Card key={name}>
           <PhotoField
             control={form.control}
             name={name}
             purpose="store"
             maxCount={1}
+            aspectRatio={aspectRatio}
             label={t(`storeForm.${name}`)}
             hint={t(`storeForm.${name}Hint`)}
           />

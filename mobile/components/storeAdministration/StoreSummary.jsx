@@ -18,7 +18,7 @@ export default function StoreSummary({ store }) {
       <Column flex gap="xs">
         <Text variant="largeStrong">{name}</Text>
         <Text variant="caption" color="secondary">
-          {t('storeSummary.details', { region, createdAt })}
+          {status === 'pending' ? t('storeSummary.application', { region, createdAt }) : region}
         </Text>
         <Row wrap gap="xs">
           <Pill tone={STATUS_TONES[status]} label={t(`storeSummary.status.${status}`)} />
