@@ -20,8 +20,6 @@ export function useOrderPayment(orderId) {
   const paymentQuery = useLiveDocument('payments', order?.paymentId, {
     placeholderData: keepPreviousData,
   });
-  // The rules refuse both another person's order and one that does not exist.
-  if (orderQuery.error?.reason === 'forbidden') return { ...orderQuery, data: null };
   if (!order) return orderQuery;
   return { ...paymentQuery, data: paymentQuery.data && { order, payment: paymentQuery.data } };
 }

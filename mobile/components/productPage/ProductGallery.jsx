@@ -7,34 +7,36 @@ import { MAX_WIDTHS, SPACE } from '../../constants/theme';
 import { resolveMediaUrl } from '../../lib/mediaUrls';
 import ProductPicture from '../shop/ProductPicture';
 import Pill from '../ui/Pill';
+import Sheet from '../ui/Sheet';
+import Touchable from '../ui/Touchable';
 
-const ASPECT_RATIO = 4 / 3;
+const ASPECT_RATIO = 5 / 4;
 
-/** Paged photos, with `children` floating over their top edge. */
+/** Paged photos, with `children` floating over their top edge. A tap shows a photo uncropped. */
 export default function ProductGallery({ images, categoryId, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const windowWidth = useWindowDimensions().width;
   const width = Math.min(windowWidth - insets.left - insets.right, MAX_WIDTHS.content);
   const [pageIndex, setPageIndex] = useState(0);
+  const [isPhotoOpen, setIsPhotoOpen] = useState(false);
   const pages = images.length > 0 ? images : [null];
+  const getLabel = (index) => t('product.photo', { position: index + 1, total: pages.length });
 
-  // Only the page in view downloads its full-size photo.
+  // Only the page in view downloads its full-size photo; the thumbnail shows until it arrives.
   const renderPage = ({ item: image, index }) => (
-    <View style={{ width }}>
+    <Touchable label={getLabel(index)} disabled={!image} style={{ width }} onPress={() => setIsPhotoOpen(true)}>
       <ProductPicture
         image={image}
         categoryId={categoryId}
         resolution={index === pageIndex ? 'full' : 'thumbnail'}
-        label={t('product.photo', { position: index + 1, total: pages.length })}
         aspectRatio={ASPECT_RATIO}
         radius="none"
-        contentFit="contain"
         placeholder={{ uri: resolveMediaUrl(image) }}
-        placeholderContentFit="contain"
+        placeholderContentFit="cover"
         recyclingKey={image}
       />
-    </View>
+    </Touchable>
   );
 
   return (
@@ -42,19 +44,17 @@ export default function ProductGallery({ images, categoryId, children }) {
       <FlatList
         horizontal
         pagingEnabled
-        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         data={pages}
         keyExtractor={(_image, index) => String(index)}
         renderItem={renderPage}
-        onScroll={({ nativeEvent }) =>
-          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
-        }
+        onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
       />
-      {pages.length > 1 && (
-        <Pill tone="neutral" label={`${pageIndex + 1} / ${pages.length}`} style={styles.counter} />
-      )}
+      {pages.length > 1 && <Pill tone="neutral" label={`${pageIndex + 1} / ${pages.length}`} style={styles.counter} />}
       <View style={styles.toolbar}>{children}</View>
+      <Sheet visible={isPhotoOpen} title={getLabel(pageIndex)} onClose={() => setIsPhotoOpen(false)}>
+        <ProductPicture image={pages[pageIndex]} categoryId={categoryId} resolution="full" contentFit="contain" />
+      </Sheet>
     </View>
   );
 }
