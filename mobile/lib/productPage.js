@@ -2,7 +2,15 @@ import { callServer } from './server';
 
 export const PRODUCT_PAGE_KEY = ['products', 'page'];
 
-export const getProductPage = (productId) => callServer('getProductPage', { productId });
+/** Resolves to null if the product is not for sale, or if a link's `productId` is malformed. */
+export async function getProductPage(productId) {
+  try {
+    return await callServer('getProductPage', { productId });
+  } catch (error) {
+    if (error.reason === 'notFound' || error.reason === 'invalidInput') return null;
+    throw error;
+  }
+}
 
 /** Converts a product page to the `CartCatalog` that prices its product. */
 export function toCartCatalog({ product, store, flashSales, flashPurchasedQty }) {

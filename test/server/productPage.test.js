@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, beforeEach, test } from 'node:test';
 import { DAY_MS } from '@fyeka/domain/time';
+import { assertRefused } from '../support/assertions.js';
 import { createTestShop } from '../support/shop.js';
 
 let shop, seller, operator, product;
@@ -61,16 +62,16 @@ test("a review leaves out its author's account", async () => {
 });
 
 test('an unknown product has no page', async () => {
-  assert.equal(await getPage({ id: 'unknown' }), null);
+  await assertRefused(getPage({ id: 'unknown' }), 'notFound');
 });
 
 test('a hidden product has no page', async () => {
   await shop.db.doc(`products/${product.id}`).update({ active: false });
-  assert.equal(await getPage(product), null);
+  await assertRefused(getPage(product), 'notFound');
 });
 
 test('a product of a suspended store has no page', async () => {
   const otherProduct = await shop.createProduct(await shop.createSeller());
   await shop.db.doc(`stores/${otherProduct.storeId}`).update({ status: 'suspended' });
-  assert.equal(await getPage(otherProduct), null);
+  await assertRefused(getPage(otherProduct), 'notFound');
 });

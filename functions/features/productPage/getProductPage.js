@@ -1,5 +1,6 @@
 import { indexById } from '@fyeka/domain/collections';
 import { getDocuments, listDocuments } from '../../core/documents.js';
+import { createRefusal } from '../../core/refusal.js';
 import { omitInternalFields } from '../checkout/cartCatalog.js';
 import { getFlashPurchasePath } from '../stock/orderStock.js';
 
@@ -38,18 +39,18 @@ async function loadFlashSales({ db, caller, now }, product) {
   };
 }
 
-/** Returns everything that the product screen shows, or null if the product is not for sale. */
+/** Returns everything that the product screen shows. A product not for sale is `notFound`. */
 export async function getProductPage(context, { productId }) {
   const { db } = context;
   const [product] = await getDocuments(db, [`products/${productId}`]);
-  if (!product?.active) return null;
+  if (!product?.active) throw createRefusal('notFound');
 
   const [[store, slashRule], sales, reviews] = await Promise.all([
     getDocuments(db, [`stores/${product.storeId}`, `slashRules/${productId}`]),
     loadFlashSales(context, product),
     listLatestReviews(db, product),
   ]);
-  if (store.status !== 'active') return null;
+  if (store.status !== 'active') throw createRefusal('notFound');
   return {
     product: omitInternalFields(product),
     store: omitInternalFields(store),

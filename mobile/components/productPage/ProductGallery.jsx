@@ -25,7 +25,12 @@ export default function ProductGallery({ images, categoryId, children }) {
 
   // Only the page in view downloads its full-size photo; the thumbnail shows until it arrives.
   const renderPage = ({ item: image, index }) => (
-    <Touchable label={getLabel(index)} disabled={!image} style={{ width }} onPress={() => setIsPhotoOpen(true)}>
+    <Touchable
+      label={getLabel(index)}
+      disabled={!image}
+      style={{ width }}
+      onPress={() => setIsPhotoOpen(true)}
+    >
       <ProductPicture
         image={image}
         categoryId={categoryId}
@@ -48,12 +53,25 @@ export default function ProductGallery({ images, categoryId, children }) {
         data={pages}
         keyExtractor={(_image, index) => String(index)}
         renderItem={renderPage}
-        onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
+        onScroll={({ nativeEvent }) =>
+          setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
+        }
       />
-      {pages.length > 1 && <Pill tone="neutral" label={`${pageIndex + 1} / ${pages.length}`} style={styles.counter} />}
+      {pages.length > 1 && (
+        <Pill tone="neutral" label={`${pageIndex + 1} / ${pages.length}`} style={styles.counter} />
+      )}
       <View style={styles.toolbar}>{children}</View>
-      <Sheet visible={isPhotoOpen} title={getLabel(pageIndex)} onClose={() => setIsPhotoOpen(false)}>
-        <ProductPicture image={pages[pageIndex]} categoryId={categoryId} resolution="full" contentFit="contain" />
+      <Sheet
+        visible={isPhotoOpen}
+        title={getLabel(pageIndex)}
+        onClose={() => setIsPhotoOpen(false)}
+      >
+        <ProductPicture
+          image={pages[pageIndex]}
+          categoryId={categoryId}
+          resolution="full"
+          contentFit="contain"
+        />
       </Sheet>
     </View>
   );
