@@ -9,19 +9,16 @@ const MAX_WEIGHT = 6;
 
 /**
  * Ranks a shopper's interests, strongest first. `source` is an interest's strongest evidence.
- * A subcategory counts towards its parent when both are interests, so no two interests overlap.
+ * An id that is not in `categories`, such as that of a deleted category, is ignored.
  * @param {{ chosen: string[], bought: string[], saved: string[] }} categoryIdsBySource
  * @returns {{ categoryId: string, source: string, weight: number }[]}
  */
 export function rankInterests(categoryIdsBySource, categories) {
-  const parentIds = new Map(categories.map(({ id, parentId }) => [id, parentId]));
+  const knownIds = new Set(categories.map(({ id }) => id));
   const signals = Object.keys(SOURCE_WEIGHTS)
     .flatMap((source) => categoryIdsBySource[source].map((categoryId) => ({ categoryId, source })))
-    .filter(({ categoryId }) => parentIds.has(categoryId));
-  const signalledIds = new Set(signals.map(({ categoryId }) => categoryId));
-  const signalGroups = groupBy(signals, ({ categoryId }) =>
-    signalledIds.has(parentIds.get(categoryId)) ? parentIds.get(categoryId) : categoryId,
-  );
+    .filter(({ categoryId }) => knownIds.has(categoryId));
+  const signalGroups = groupBy(signals, ({ categoryId }) => categoryId);
 
   const interests = Array.from(signalGroups, ([categoryId, group]) => {
     const totalWeight = sumBy(group, ({ source }) => SOURCE_WEIGHTS[source]);

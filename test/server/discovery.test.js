@@ -118,6 +118,26 @@ test('a saved item adds an interest that ranks below a chosen one', async () => 
   );
 });
 
+test('a subcategory keeps its own reason and is not repeated under its parent', async () => {
+  const separateShop = createTestShop();
+  const [operator, seller] = await Promise.all([
+    separateShop.createOperator(),
+    separateShop.createSeller(),
+  ]);
+  const subcategory = { parentId: 'fashion', name: 'Shoes', nameSw: 'Viatu' };
+  const { categoryId } = await separateShop.call(operator, 'saveCategory', subcategory);
+  await separateShop.createProduct(seller, { categoryId });
+  await separateShop.db
+    .doc(`profiles/${operator.id}`)
+    .update({ interests: ['fashion', categoryId] });
+
+  const { items } = await separateShop.call(operator, 'recommend');
+  assert.deepEqual(
+    items.map(({ reason }) => reason.categoryId),
+    [categoryId],
+  );
+});
+
 test('Home has a full page of popular products that can be bought', async () => {
   const { popularProducts } = await shop.call(null, 'getHome');
   assert.equal(popularProducts.length, 16);

@@ -68,6 +68,18 @@ for (const [description, input, expectedIds] of CASES) {
   });
 }
 
+test('similar products are in stock, in the same category, and ranked by shared words', async () => {
+  const products = [
+    { id: 'source', title: 'Solar radio with torch' },
+    { id: 'unrelated', title: 'Laptop', soldCount: 500 },
+    { id: 'related', title: 'Pocket radio' },
+    { id: 'soldOut', title: 'Solar radio', stock: 0 },
+    { id: 'otherCategory', title: 'Toy radio', categoryId: 'baby' },
+  ].map(buildProduct);
+  const { ids } = await runQuery(buildCatalog(products), { similarToId: 'source' });
+  assert.deepEqual(ids, ['related', 'unrelated']);
+});
+
 for (const sort of SEARCH_SORTS) {
   test(`paging by ${sort} gives each product once while others are added and removed`, async () => {
     const products = Array.from({ length: 65 }, (_, index) =>

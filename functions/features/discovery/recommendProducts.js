@@ -1,6 +1,5 @@
 import { getUniqueValues, groupBy, sumBy } from '@fyeka/domain/collections';
 import { interleaveLists, rankInterests } from '@fyeka/domain/interests';
-import { createCategoryMatcher } from '@fyeka/domain/search';
 import { listDocuments } from '../../core/documents.js';
 import { listCategories } from '../categories/listCategories.js';
 import { listBestSellers } from './listBestSellers.js';
@@ -31,6 +30,15 @@ async function loadInterests({ db, caller }) {
   return { categories, interests };
 }
 
+/** Returns `categoryId` and its subcategories, except those that are interests of their own. */
+function listFeedCategoryIds(categoryId, { categories, interests }) {
+  const interestIds = new Set(interests.map((interest) => interest.categoryId));
+  const subcategoryIds = categories
+    .filter(({ id, parentId }) => parentId === categoryId && !interestIds.has(id))
+    .map(({ id }) => id);
+  return [categoryId, ...subcategoryIds].slice(0, MAX_QUERY_CATEGORIES);
+}
+
 function getReason({ source, categoryId }) {
   return { source, categoryId };
 }
@@ -55,9 +63,8 @@ export async function recommendProducts(context, { cursor }) {
 
   async function loadPage(interest) {
     const { categoryId, weight } = interest;
-    const categoryIds = categories.map(({ id }) => id).filter(createCategoryMatcher(categoryId));
     const page = await listBestSellers(context, {
-      categoryIds: categoryIds.slice(0, MAX_QUERY_CATEGORIES),
+      categoryIds: listFeedCategoryIds(categoryId, { categories, interests }),
       pageSize: Math.ceil((PAGE_SIZE * weight) / totalWeight),
       cursor: cursor?.get(categoryId),
     });

@@ -38,6 +38,18 @@ function createConceptQuery({ terms, synonyms, typoQueries }) {
   };
 }
 
+/** Returns the ids that match all `queries`. Each query builds results only for those still left. */
+function intersectQueries(textIndex, [firstQuery, ...otherQueries]) {
+  let ids = textIndex.search(firstQuery).map(({ id }) => id);
+  for (const query of otherQueries) {
+    if (ids.length === 0) break;
+    const candidateIds = new Set(ids);
+    const boostDocument = (id) => (candidateIds.has(id) ? 1 : 0);
+    ids = textIndex.search(query, { boostDocument }).map(({ id }) => id);
+  }
+  return ids;
+}
+
 function findCandidates(catalog, concepts) {
   const queries = concepts.filter((concept) => !isSingleLetter(concept)).map(createConceptQuery);
   const letterPatterns = concepts
@@ -47,8 +59,9 @@ function findCandidates(catalog, concepts) {
   if (queries.length === 0) return [...catalog.entries.values()].filter(hasLetters);
 
   catalog.textIndex ??= createTextIndex(catalog.entries);
-  const results = catalog.textIndex.search({ combineWith: 'AND', queries });
-  return results.map(({ id }) => catalog.entries.get(id)).filter(hasLetters);
+  return intersectQueries(catalog.textIndex, queries)
+    .map((id) => catalog.entries.get(id))
+    .filter(hasLetters);
 }
 
 /** Returns a function that scores a term text for `concept`. A typo match scores 0. */
@@ -92,6 +105,8 @@ function matchStoreOrCategory(catalog, text) {
   const categoryMatchers = catalog.categories
     .filter(({ name, nameSw }) => isNamed(name, nameSw))
     .map(({ id }) => createCategoryMatcher(id));
+  if (storeIds.size === 0 && categoryMatchers.length === 0) return [];
+
   const isInCategory = (categoryId) => categoryMatchers.some((matches) => matches(categoryId));
   return [...catalog.entries.values()]
     .filter((entry) => storeIds.has(entry.storeId) || isInCategory(entry.categoryId))
