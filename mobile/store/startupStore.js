@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { watchUid } from '../lib/account';
 import { startConnectionMonitor } from '../lib/connection';
 import { restoreOfflineCache } from '../lib/offlineCache';
+import { queryClient } from '../lib/queryClient';
 import { prefetchShopConfig } from '../lib/shopConfig';
 import { applyUid } from './accountStore';
 import { restorePersistedStores } from './createPersistedStore';
@@ -10,12 +11,27 @@ import { startLanguageTracking } from './languageStore';
 import { startReferralCapture } from './referralStore';
 
 const BACKGROUND_WORK_DELAY_MS = 1500;
+const MAX_DELAY_COUNT = 4;
 
 /**
  * `isRestored`: stored state is loaded and the first screen can render.
  * `canStartBackgroundWork`: the first screen has had the network and the CPU to itself.
  */
 export const useStartupStore = create(() => ({ isRestored: false, canStartBackgroundWork: false }));
+
+/** On a slow connection, the delay repeats while the first screen is still waiting for its data. */
+function scheduleBackgroundWork(delayCount = 1) {
+  setTimeout(() => {
+    const isLoading =
+      queryClient.isFetching({ predicate: ({ state }) => state.data === undefined }) > 0;
+    if (isLoading && delayCount < MAX_DELAY_COUNT) {
+      scheduleBackgroundWork(delayCount + 1);
+      return;
+    }
+    useStartupStore.setState({ canStartBackgroundWork: true });
+    prefetchShopConfig();
+  }, BACKGROUND_WORK_DELAY_MS);
+}
 
 export async function runStartup() {
   startConnectionMonitor();
@@ -25,8 +41,5 @@ export async function runStartup() {
   startReferralCapture();
   useStartupStore.setState({ isRestored: true });
 
-  setTimeout(() => {
-    useStartupStore.setState({ canStartBackgroundWork: true });
-    prefetchShopConfig();
-  }, BACKGROUND_WORK_DELAY_MS);
+  scheduleBackgroundWork();
 }

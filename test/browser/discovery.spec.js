@@ -61,12 +61,12 @@ test('a Swahili search finds English titles and narrows by filters', async ({ sh
   await getButton(page, 'Vichujio').click();
   await page.getByRole('radio', { name: 'Mitindo' }).click();
   await page.getByLabel('Bei ya juu').fill('20k');
-  await getButton(page, 'Onyesha bidhaa').click();
+  await getButton(page, 'Onyesha').click();
   await expect(getButton(page, /shoes/)).toHaveText([/School shoes.*TSh 18,000/]);
 
   await getButton(page, 'Vichujio (2)').click();
   await page.getByRole('radio', { name: '4 au zaidi' }).click();
-  await getButton(page, 'Onyesha bidhaa').click();
+  await getButton(page, 'Onyesha').click();
   await expect(page.getByText('Hakuna bidhaa zinazolingana')).toBeVisible();
   await getButton(page, 'Ondoa vichujio').click();
   await expect(getButton(page, /shoes/)).toHaveCount(3);

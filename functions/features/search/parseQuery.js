@@ -55,8 +55,11 @@ export function createPhraseQuery(terms) {
 function listTypoQueries(term) {
   if (term.length < MIN_TYPO_LENGTH || /\d/.test(term)) return [];
   const spellings = [{ queries: [term], fuzzy: 1 }, ...listTranspositions(term)];
-  // A misspelt word also finds the synonyms of the correct one: "viato" finds shoes.
-  const corrections = synonymWordIndex.search({ combineWith: 'OR', queries: spellings });
+  // A misspelt or unfinished word also finds the synonyms of the whole one: "viato" finds shoes.
+  const corrections = synonymWordIndex.search({
+    combineWith: 'OR',
+    queries: [...spellings, { queries: [term], prefix: true }],
+  });
   const synonyms = corrections.flatMap(({ id }) => synonymsByPhrase.get(id));
   return [...spellings, ...synonyms.map(createPhraseQuery)];
 }
@@ -66,11 +69,21 @@ function listSingulars(terms) {
   return singular ? [terms.with(-1, singular)] : [];
 }
 
+/** Returns the synonyms of the phrases that qualify `term`: "mafuta" covers "mafuta ya kupikia". */
+function listQualifiedSynonyms(term) {
+  return phrases
+    .filter((phrase) => stopWords.some((stopWord) => phrase.startsWith(`${term} ${stopWord} `)))
+    .flatMap((phrase) => synonymsByPhrase.get(phrase));
+}
+
+function listSynonyms(terms) {
+  const phrase = terms.join(' ');
+  return synonymsByPhrase.get(phrase) ?? listQualifiedSynonyms(phrase);
+}
+
 function createConcept(phrase) {
   const singulars = listSingulars(phrase);
-  const synonyms = [phrase, ...singulars].flatMap(
-    (terms) => synonymsByPhrase.get(terms.join(' ')) ?? [],
-  );
+  const synonyms = [phrase, ...singulars].flatMap(listSynonyms);
   return {
     terms: phrase.length > 1 ? removeStopWords(phrase) : phrase,
     synonyms: [...singulars, ...synonyms],

@@ -16,6 +16,9 @@ export async function restartOffline(page, shop, path = '/') {
   });
   await goOnline(page);
   await page.goto(path, { waitUntil: 'networkidle' });
+  // The icon font is part of a phone's bundle, but a browser requests it after the first render.
+  await page.getByRole('button').first().waitFor();
+  await page.evaluate(() => document.fonts.ready);
   await goOffline(page);
   await session.send('Network.setBlockedURLs', { urls: [] });
 }
