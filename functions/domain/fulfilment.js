@@ -8,13 +8,13 @@ export function findShipmentProblem({ carrier = '', waybill = '' }) {
   return findTextProblem('carrier', carrier, rules) ?? findTextProblem('waybill', waybill, rules);
 }
 
-/** The reason 'other' tells the buyer nothing, so it requires a `note`. */
-export function findCancellationProblem({ reason, note }) {
-  if (!reason) return { reason: 'cancelReasonRequired', field: 'reason' };
-  return findTextProblem('note', note, {
-    maxLength: MAX_NOTE_LENGTH,
-    isRequired: reason === 'other',
-  });
+/** `restock` is null until answered. The reason 'other' explains nothing, so it needs a `note`. */
+export function findCancellationProblems({ reason, restock, note }) {
+  return [
+    !reason && { reason: 'cancelReasonRequired', field: 'reason' },
+    restock === null && { reason: 'restockAnswerRequired', field: 'restock' },
+    findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired: reason === 'other' }),
+  ].filter(Boolean);
 }
 
 export function isAwaitingDelivery({ status }) {

@@ -2,7 +2,10 @@ import { MAX_ORDER_LINES } from '@fyeka/domain/limits';
 
 import { callServer } from './server';
 
+const ORDER_PAGE_SIZE = 10;
 const MAX_ORDER_REFUNDS = 500;
+// More than one, because concurrent calls can commit out of `statusChangedAt` order.
+const WATCHED_PARCEL_COUNT = 3;
 
 /** The order statuses that each tab lists. Null is every status. */
 export const ORDER_TAB_STATUSES = {
@@ -17,7 +20,7 @@ export function describeOrders(uid, tab) {
   const statuses = ORDER_TAB_STATUSES[tab];
   const where = [['profileId', '==', uid]];
   if (statuses) where.push(['status', 'in', statuses]);
-  return { collection: 'orders', where, orderBy: [['createdAt', 'desc']], limit: 10 };
+  return { collection: 'orders', where, orderBy: [['createdAt', 'desc']], limit: ORDER_PAGE_SIZE };
 }
 
 const getOrderFilters = (uid, orderId) => [
@@ -37,11 +40,11 @@ export const describeOrderRefunds = (uid, orderId) => ({
   limit: MAX_ORDER_REFUNDS,
 });
 
-export const describeLastChangedParcel = (ownerField, uid) => ({
+export const describeLastChangedParcels = (ownerField, uid) => ({
   collection: 'parcels',
   where: [[ownerField, '==', uid]],
   orderBy: [['statusChangedAt', 'desc']],
-  limit: 1,
+  limit: WATCHED_PARCEL_COUNT,
 });
 
 export const cancelOrder = (input) => callServer('cancelOrder', input);

@@ -1,4 +1,4 @@
-import { findCancellationProblem } from '@fyeka/domain/fulfilment';
+import { findCancellationProblems } from '@fyeka/domain/fulfilment';
 import { getCancelReasons, isUnshipped } from '@fyeka/domain/orderStatus';
 import { isOperator } from '../../core/callable.js';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
@@ -8,7 +8,9 @@ import { runParcelTransaction } from '../orders/runParcelTransaction.js';
 
 /** Cancels an unshipped parcel, or closes a shipped one as lost or refused. */
 export function cancelParcel(context, { parcelId, reason, note, restock }) {
-  throwIfProblem(findCancellationProblem({ reason, note }));
+  const [problem] = findCancellationProblems({ reason, restock, note });
+  throwIfProblem(problem);
+
   const { caller } = context;
   const isAccessible = (parcel) => parcel.sellerId === caller.id || isOperator(caller);
 

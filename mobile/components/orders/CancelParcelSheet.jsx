@@ -1,4 +1,4 @@
-import { findCancellationProblem } from '@fyeka/domain/fulfilment';
+import { findCancellationProblems } from '@fyeka/domain/fulfilment';
 import { getCancelReasons } from '@fyeka/domain/orderStatus';
 import { useTranslation } from 'react-i18next';
 
@@ -27,9 +27,9 @@ export default function CancelParcelSheet({ parcel, visible, onClose }) {
       parcelId: parcel.id,
       reason,
       note,
-      restock: restock === 'yes',
+      restock: isShipped ? restock : true,
     }),
-    check: findCancellationProblem,
+    check: findCancellationProblems,
     action: useCancelParcel(),
     onSuccess: () => {
       onClose();
@@ -64,10 +64,9 @@ export default function CancelParcelSheet({ parcel, visible, onClose }) {
           control={form.control}
           name="restock"
           label={t('fulfilment.close.restock')}
-          rules={{ required: t('fulfilment.close.restockRequired') }}
           options={[
-            { value: 'yes', label: t('fulfilment.close.restockYes') },
-            { value: 'no', label: t('fulfilment.close.restockNo') },
+            { value: true, label: t('fulfilment.close.restockYes') },
+            { value: false, label: t('fulfilment.close.restockNo') },
           ]}
         />
       )}

@@ -16,10 +16,10 @@ jest.mock('../../../mobile/components/ui/showToast');
 
 const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
-test('a cancelled timeline ends with the reason and the note', () => {
+test('a cancelled timeline ends with the reason and the note', async () => {
   const cancellation = { actor: 'seller', reason: 'outOfStock', note: 'Back on Monday' };
   renderWithProviders(<ParcelTimeline parcel={createParcel(['cancelled'], { cancellation })} />);
-  expect(screen.getByText(/Out of stock · Back on Monday/)).toBeTruthy();
+  expect(await screen.findByText(/Out of stock · Back on Monday/)).toBeTruthy();
   expect(screen.queryByText('Delivered')).toBeNull();
 });
 
