@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import {
   adjustStock,
   deleteListing,
@@ -16,8 +18,12 @@ const invalidates = [['products']];
 
 /** Pages through a store's listings. `request` is `{ storeId, text, filter }`. */
 export function useStoreListings(request) {
-  return usePagedCall(['products', 'listings', request], (cursor) =>
-    fetchListingPage(request, cursor),
+  // Orders change stock while the tab stays mounted, so it refetches when it regains focus.
+  const isFocused = useIsFocused();
+  return usePagedCall(
+    ['products', 'listings', request],
+    (cursor) => fetchListingPage(request, cursor),
+    { subscribed: isFocused },
   );
 }
 

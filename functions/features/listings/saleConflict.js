@@ -7,7 +7,7 @@ export async function findSaleConflict(transaction, product) {
   const sale = sales.find((candidate) => findSalePriceProblem(product, candidate));
   if (!sale) return null;
   return {
-    reason: 'priceBelowSale',
+    reason: sale.repeatId ? 'priceBelowDailySale' : 'priceBelowSale',
     field: 'retailPrice',
     salePrice: sale.salePrice,
     endAt: sale.endAt,

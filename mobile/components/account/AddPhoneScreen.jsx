@@ -1,6 +1,5 @@
 import { parsePhone } from '@fyeka/domain/phone';
 import { findParseProblem } from '@fyeka/domain/validation';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { useShopConfig } from '../../hooks/useShopConfig';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Header from '../ui/Header';
+import { navigateBack } from '../ui/navigateBack';
 import Notice from '../ui/Notice';
 import QueryView from '../ui/QueryView';
 import Screen from '../ui/Screen';
@@ -34,8 +34,7 @@ export default function AddPhoneScreen() {
 
   function handleAdded() {
     showToast(t('account.addPhone.added'));
-    if (router.canGoBack()) router.back();
-    else router.replace('/profile');
+    navigateBack('/profile');
   }
 
   function renderStep({ signInMethods }) {

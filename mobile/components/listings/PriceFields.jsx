@@ -40,6 +40,7 @@ function TierRow({ control, index, onRemove }) {
         />
         <MoneyField
           flex
+          prefix={null}
           control={control}
           name={`wholesaleTiers.${index}.unitPrice`}
           label={t('listings.tiers.unitPrice')}
