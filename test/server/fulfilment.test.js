@@ -164,6 +164,17 @@ describe("the seller's summary", { concurrency: true }, () => {
     assert.equal(dailySales.at(-1).amount, 0);
   });
 
+  test('deducts a negative pending balance from the payable amount', async () => {
+    const shop = await createFulfilmentFixture();
+    await shop.db
+      .doc(`storeBalances/${shop.seller.storeId}`)
+      .set({ available: 30_000, pending: -8000 });
+    assertFields(await shop.call(shop.seller, 'getSellerSummary'), {
+      payableAmount: 22_000,
+      debtAmount: 0,
+    });
+  });
+
   test('counts listings with at most 5 in stock as low', async () => {
     const shop = await createFulfilmentFixture();
     await shop.createProduct(shop.seller, { title: 'Soap', stock: 5 });

@@ -1,4 +1,5 @@
 import { LOW_STOCK_THRESHOLD } from '@fyeka/domain/listing';
+import { getDebtAmount, getPayableAmount } from '@fyeka/domain/payouts';
 import { DAY_MS, getLocalDate, getStartOfDay } from '@fyeka/domain/time';
 import { AggregateField } from 'firebase-admin/firestore';
 import { getDocument } from '../../core/documents.js';
@@ -45,7 +46,8 @@ export async function getSellerSummary({ db, caller, now }) {
     countMatches(productsQuery.limit(1)),
   ]);
   return {
-    availableBalance: balance?.available ?? 0,
+    payableAmount: getPayableAmount(balance),
+    debtAmount: getDebtAmount(balance),
     hasListings: listingCount > 0,
     lowStockCount,
     dailySales,

@@ -31,14 +31,14 @@ function SalesCard({ dailySales }) {
 
 export default function StoreFigures({ summary }) {
   const { t } = useTranslation();
-  const { availableBalance, lowStockCount, dailySales } = summary;
-  const isInDebt = availableBalance < 0;
+  const { payableAmount, debtAmount, lowStockCount, dailySales } = summary;
+  const isInDebt = debtAmount > 0;
   return (
     <>
       <Row wrap gap="md" align="stretch">
         <StatCard
           label={t(isInDebt ? 'today.debt' : 'today.readyToPayOut')}
-          value={formatMoney(Math.abs(availableBalance))}
+          value={formatMoney(isInDebt ? debtAmount : payableAmount)}
           color={isInDebt ? 'danger' : 'text'}
           onPress={() => router.navigate('/seller/money')}
         />
