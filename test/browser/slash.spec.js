@@ -128,7 +128,6 @@ test('a shopper starts a slash on a product and copies its link', async ({
 }) => {
   await shop.createSlashRule(product);
   const page = await openApp(owner, `/product/${product.id}`);
-  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
 
   await getButton(page, 'Start slash').click();
   await getButton(page, 'Invite friends').click();

@@ -5,6 +5,7 @@ import { formatCode } from '@fyeka/domain/text';
 import { HOUR_MS } from '@fyeka/domain/time';
 import { getContactPath } from '../../functions/features/accounts/profiles.js';
 import { assertFields, assertRefused, countOutcomes } from '../support/assertions.js';
+import { createTestShop } from '../support/shop.js';
 import { createSlashScenario } from '../support/slashScenario.js';
 
 let shop, operator, owner, helper, product, campaign;
@@ -102,6 +103,16 @@ describe('slash', () => {
     const outcomes = await countOutcomes((await shop.createShoppers(5)).map(cutPrice));
     assert.deepEqual(outcomes, { ok: 1, slashCompleted: 4 });
     assertFields(await shop.getDocument(`slashCampaigns/${campaign.id}`), { currentPrice: 60_000 });
+  });
+
+  test('two server instances make the last cut once', async () => {
+    await addCuts(3);
+    const otherInstance = createTestShop({ projectId: shop.projectId, services: shop.services });
+    const outcomes = await countOutcomes([
+      cutPrice(helper),
+      otherInstance.cutCampaign(campaign, [operator]),
+    ]);
+    assert.deepEqual(outcomes, { ok: 1, slashCompleted: 1 });
   });
 });
 

@@ -3,6 +3,7 @@ import { beforeEach, describe, test } from 'node:test';
 import { MAX_CAMPAIGN_STARTS_PER_DAY } from '@fyeka/domain/slash';
 import { HOUR_MS } from '@fyeka/domain/time';
 import { assertFields, assertRefused, countOutcomes } from '../support/assertions.js';
+import { createTestShop } from '../support/shop.js';
 import { createSlashScenario } from '../support/slashScenario.js';
 
 const WHOLESALE_ONLY = { wholesaleOnly: true, wholesaleTiers: [{ minQty: 10, unitPrice: 90_000 }] };
@@ -160,6 +161,17 @@ describe('startSlash', () => {
       products.map((offer) => shop.createCampaign(owner, offer)),
     );
     assert.deepEqual(outcomes, { ok: 3, tooManySlashes: 1 });
+  });
+
+  test('two server instances cannot both start a third campaign', async () => {
+    const offers = await Promise.all([createOffer(), createOffer(), createOffer()]);
+    for (const offer of offers.slice(1)) await shop.createCampaign(owner, offer);
+    const otherInstance = createTestShop({ projectId: shop.projectId, services: shop.services });
+    const outcomes = await countOutcomes([
+      startSlash(),
+      otherInstance.createCampaign(owner, offers[0]),
+    ]);
+    assert.deepEqual(outcomes, { ok: 1, tooManySlashes: 1 });
   });
 
   test('gives the last of the quota to one of five concurrent shoppers', async () => {

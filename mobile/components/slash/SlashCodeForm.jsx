@@ -26,7 +26,7 @@ export default function SlashCodeForm() {
         control={form.control}
         name="code"
         label={t('slash.code.label')}
-        placeholder="K7MP-4QXD"
+        placeholder="XXXX-XXXX"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
