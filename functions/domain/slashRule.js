@@ -4,7 +4,7 @@ import { getAvailableStock } from './stock.js';
 import { findRangeProblem } from './validation.js';
 
 export const MAX_HELPERS = 50;
-export const MAX_SLASH_QUOTA = 100_000;
+const MAX_SLASH_QUOTA = 100_000;
 
 /** A gap of `helpersNeeded` squared keeps rounded cuts from reaching the floor early. */
 function getMaxFloorPrice(startPrice, helpersNeeded) {

@@ -139,6 +139,23 @@ test('a shopper starts a slash on a product and copies its link', async ({
   );
 });
 
+test('a shopper is asked which variant to slash', async ({ shop, openApp, owner }) => {
+  const variants = [
+    { name: 'Small', stock: 2 },
+    { name: 'Large', stock: 2 },
+  ];
+  const dress = await shop.createProduct(await shop.createSeller(), { variants });
+  await shop.createSlashRule(dress);
+  const page = await openApp(owner, `/product/${dress.id}`);
+
+  await getButton(page, 'Start slash').click();
+  await page.getByRole('dialog').getByText('Large').click();
+
+  await expect
+    .poll(() => shop.listDocuments('slashCampaigns'))
+    .toMatchObject([{ variantName: 'Large' }]);
+});
+
 test('the operator sees the most that a rule can cost, and saves it', async ({
   shop,
   openApp,

@@ -7,14 +7,14 @@ import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerTime } from '../../hooks/useServerTime';
-import { useIsSlashEnabled, useMyLiveCampaigns, useStartSlash } from '../../hooks/useSlash';
-import { reportError } from '../../lib/errors';
+import { useIsSlashEnabled, useMyLiveCampaigns } from '../../hooks/useSlash';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
+import StartSlashButton from './StartSlashButton';
 
 function OfferLayout({ title, subtitle, children }) {
   return (
@@ -39,7 +39,6 @@ export default function SlashOfferCard({ product, rule, variantId }) {
   const { profile } = useAccount();
   const isOnline = useIsOnline();
   const isEnabled = useIsSlashEnabled();
-  const { startCampaign, isPending } = useStartSlash();
   const campaigns = useMyLiveCampaigns({ enabled: Boolean(rule) }).data ?? [];
   const now = useServerTime(campaigns.map(getPurchaseDeadline));
   const ownCampaign = campaigns.find(
@@ -64,11 +63,6 @@ export default function SlashOfferCard({ product, rule, variantId }) {
   const isOwnStore = profile?.storeId === product.storeId;
   if (!isEnabled || isOwnStore || getOfferStatus(product, rule) !== 'open') return null;
 
-  function handleStart() {
-    if (product.variants.length > 0 && !variantId) reportError({ reason: 'variantRequired' });
-    else startCampaign({ productId: product.id, variantId });
-  }
-
   return (
     <OfferLayout
       title={t('slash.offer.title', { price: rule.floorPrice })}
@@ -76,19 +70,12 @@ export default function SlashOfferCard({ product, rule, variantId }) {
         isOnline ? t('slash.offer.terms', { count: rule.helpersNeeded }) : t('slash.offline')
       }
     >
-      <Button
-        variant="slash"
-        size="small"
-        label={t('slash.offer.start')}
-        disabled={!isOnline}
-        loading={isPending}
-        onPress={handleStart}
-      />
+      <StartSlashButton product={product} variantId={variantId} />
     </OfferLayout>
   );
 }
 
 const styles = StyleSheet.create({
   // Below this width the button wraps to its own line.
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
 });
