@@ -1,6 +1,5 @@
-import { normalizeCode } from '@fyeka/domain/text';
-import { deriveId } from '../../core/ids.js';
 import { createRefusal } from '../../core/refusal.js';
+import { getBankReferencePath } from '../ledger/bankReferences.js';
 import { loadOrder } from '../orders/orderState.js';
 import { runOrderTransaction } from '../orders/runOrderTransaction.js';
 import { createPayment } from './createPayment.js';
@@ -9,7 +8,7 @@ import { recordMoneyReceived } from './paymentOutcome.js';
 /** Records a transfer seen on the bank statement. `refundCause` is set if it cannot confirm. */
 export function confirmBankTransfer(context, { orderId, amount, bankReference }) {
   const isAccessible = (order) => order.paymentMethod === 'bank';
-  const referencePath = `bankReferences/${deriveId(normalizeCode(bankReference))}`;
+  const referencePath = getBankReferencePath(bankReference);
 
   return runOrderTransaction(context, { orderId, isAccessible }, async (transaction) => {
     if (await transaction.get(referencePath)) {

@@ -1,3 +1,4 @@
+import { groupBy } from '@fyeka/domain/collections';
 import { formatMoney } from '@fyeka/domain/money';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -43,9 +44,10 @@ function SummaryLine({ line, catalog }) {
 export default function OrderSummary({ pricing, onChangeLineQty }) {
   const { t } = useTranslation();
   const { quote, catalog, hasDelivery } = pricing;
+  const linesInStoreOrder = [...groupBy(quote.lines, (line) => line.storeId).values()].flat();
   return (
     <Card>
-      {quote.lines.map((line) => (
+      {linesInStoreOrder.map((line) => (
         <Fragment key={line.id}>
           <SummaryLine line={line} catalog={catalog} />
           <LineAdvice

@@ -1,7 +1,6 @@
 import { getAvailableStock } from '@fyeka/domain/stock';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '../../hooks/useAccount';
 import SimilarProducts from '../products/SimilarProducts';
 import SlashOfferCard from '../slash/SlashOfferCard';
 import SectionHeader from '../ui/SectionHeader';
@@ -16,7 +15,6 @@ import TierCards from './TierCards';
 
 export default function ProductDetails({ page, selection }) {
   const { t } = useTranslation();
-  const { uid } = useAccount();
   const { product, store, flashSales, slashRule, reviews } = page;
   const { lines, isSoldOut } = selection;
   const canSelectTier = product.variants.length === 0 && !isSoldOut;
@@ -32,7 +30,7 @@ export default function ProductDetails({ page, selection }) {
             : t('product.inStock', { qty: getAvailableStock(product) })
         }
       />
-      <ProductPrice price={selection.price} basePrice={selection.basePrice} unit={product.unit} />
+      <ProductPrice price={selection.price} basePrice={selection.basePrice} product={product} />
       {!isSoldOut && <FlashSaleBanner flashSales={flashSales} now={selection.now} />}
       <TierCards
         product={product}
@@ -40,9 +38,7 @@ export default function ProductDetails({ page, selection }) {
         onSelectQty={canSelectTier ? (qty) => selection.setQty(null, qty) : null}
       />
       {!isSoldOut && <QuantityPicker product={product} selection={selection} />}
-      {store.ownerId !== uid && (
-        <SlashOfferCard product={product} rule={slashRule} variantId={slashVariantId} />
-      )}
+      <SlashOfferCard product={product} rule={slashRule} variantId={slashVariantId} />
       <SellerInfo store={store} />
       {product.description ? (
         <>

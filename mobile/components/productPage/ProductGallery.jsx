@@ -10,7 +10,7 @@ import Pill from '../ui/Pill';
 import Sheet from '../ui/Sheet';
 import Touchable from '../ui/Touchable';
 
-const ASPECT_RATIO = 5 / 4;
+const ASPECT_RATIO = 4 / 3;
 
 /** Paged photos, with `children` floating over their top edge. A tap shows a photo uncropped. */
 export default function ProductGallery({ images, categoryId, children }) {
