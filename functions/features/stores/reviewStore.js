@@ -1,3 +1,4 @@
+import { createRefusal } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 import { setRole } from '../accounts/roles.js';
 import { notifyProfile } from '../inbox/notifyProfile.js';
@@ -8,6 +9,7 @@ export function reviewStore(context, { storeId, ...changes }) {
   return runTransaction(context, async (transaction) => {
     const store = await transaction.getRequired(`stores/${storeId}`);
     const owner = await transaction.getRequired(`profiles/${store.ownerId}`);
+    if (owner.blocked && changes.status === 'active') throw createRefusal('storeOwnerBlocked');
     transaction.update(`stores/${storeId}`, changes);
     if (changes.status === store.status) return;
 
