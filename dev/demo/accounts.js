@@ -9,10 +9,10 @@ export const DEMO_ACCOUNTS = {
   seller6: { role: 'Seller', name: 'Daudi Magesa', contact: '0754 000 016' },
   earner: { role: 'Earner', name: 'Baraka Mollel', contact: '0754 000 021' },
   shopper1: { role: 'Shopper', name: 'Asha Juma', contact: '0754 000 031' },
-  shopper2: { role: 'Shopper', name: 'Neema Lyimo', contact: '0754 000 032' },
+  shopper2: { role: 'Shopper', name: 'Neema Lyimo', contact: '0754 000 032', isReferred: true },
   shopper3: { role: 'Shopper', name: 'Juma Athumani', contact: '0754 000 033' },
-  shopper4: { role: 'Shopper', name: 'Grace Mwita', contact: '0754 000 034' },
-  shopper5: { role: 'Shopper', name: 'Emmanuel Shayo', contact: '0754 000 035' },
+  shopper4: { role: 'Shopper', name: 'Grace Mwita', contact: '0754 000 034', isReferred: true },
+  shopper5: { role: 'Shopper', name: 'Emmanuel Shayo', contact: '0754 000 035', isReferred: true },
   shopper6: { role: 'Shopper', name: 'Mwanaidi Said', contact: '0754 000 036' },
   emailShopper: {
     role: 'Shopper without a phone',

@@ -1,6 +1,7 @@
 import { parseContact } from '@fyeka/domain/contact';
+import { normalizeCode } from '@fyeka/domain/text';
 
-import { addPhone, requestCode, saveName } from '../lib/account';
+import { addPhone, checkReferralCode, requestCode, saveName } from '../lib/account';
 import { getServerTime } from '../lib/clock';
 import { patchProfile, signInWithCode } from '../store/accountStore';
 import { setReferralCode, useReferralStore } from '../store/referralStore';
@@ -9,8 +10,11 @@ import { useAction } from './useAction';
 
 /** Requests a sign-in code, unless the one just sent to the same contact cannot be resent yet. */
 export function useStartSignIn() {
-  return useAction(async ({ contact, referralCode }) => {
-    setReferralCode(referralCode.trim());
+  return useAction(async ({ contact, referralCode: typedCode }) => {
+    const referralCode = normalizeCode(typedCode);
+    // A referrer is set only at sign-up, so a mistyped code must be refused before it.
+    if (referralCode) await checkReferralCode({ referralCode });
+    setReferralCode(referralCode);
     const { challenge } = useSignInStore.getState();
     const isSameContact = challenge?.contact === parseContact(contact).value;
     if (isSameContact && getServerTime() < challenge.resendAt) return;

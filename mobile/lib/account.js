@@ -16,6 +16,8 @@ export async function requestCode({ contact }) {
 export const verifyCode = (input) =>
   callServer('verifyCode', { ...input, language: i18n.language });
 
+export const checkReferralCode = (input) => callServer('checkReferralCode', input);
+
 export const addPhone = (input) => callServer('addPhone', input);
 
 export const saveName = (input) => callServer('saveName', input);

@@ -6,7 +6,7 @@ const MAX_QUEUE_COUNT = 1000;
 
 /**
  * The operator's queues, in display order. Each has the route `/admin/queue/<name>` and the texts
- * `queues.<name>.title`, `.subtitle` and `.empty`. It is listed by `sortField`, oldest first.
+ * `queues.<name>.title`, `.subtitle` and `.empty`. It is listed by `sortField`, ascending.
  */
 export const QUEUES = {
   transfers: {
@@ -30,6 +30,19 @@ export const QUEUES = {
     sortField: 'escalateAt',
     icon: 'shield-checkmark-outline',
     tone: 'slash',
+  },
+  payouts: {
+    collection: 'payouts',
+    getFilters: () => [['status', '==', 'requested']],
+    icon: 'wallet-outline',
+    tone: 'brand',
+  },
+  debts: {
+    collection: 'storeBalances',
+    getFilters: () => [['net', '<', 0]],
+    sortField: 'net',
+    icon: 'cash-outline',
+    tone: 'waiting',
   },
 };
 

@@ -32,8 +32,10 @@ async function saveAddress(db, { id: profileId, phone }, address) {
 export async function seedDemoData(demo) {
   const { accounts } = demo;
   await demo.runInPast({ days: SIGN_UP_DAYS_AGO }, async () => {
-    for (const [key, { contact, name }] of Object.entries(DEMO_ACCOUNTS)) {
-      accounts[key] = await demo.signUp({ contact, name });
+    for (const [key, { contact, name, isReferred }] of Object.entries(DEMO_ACCOUNTS)) {
+      const referralCode = isReferred ? accounts.earner.referralCode : undefined;
+      accounts[key] = await demo.signUp({ contact, name, referralCode });
+      if (key === 'earner') await demo.call(accounts.earner, 'joinEarningProgramme');
     }
   });
   for (const [key, address] of Object.entries(ADDRESSES)) {

@@ -37,6 +37,7 @@ export function requestPayout(context, input) {
       profileId: caller.id,
       ...payee,
       payeeName: caller.name,
+      storeName: store?.name ?? null,
       sequence,
       amount,
       mobileNumber,

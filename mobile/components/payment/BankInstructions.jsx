@@ -1,5 +1,4 @@
 import { formatMoney } from '@fyeka/domain/money';
-import { formatCode } from '@fyeka/domain/text';
 import { useTranslation } from 'react-i18next';
 
 import { useShopConfig } from '../../hooks/useShopConfig';
@@ -28,7 +27,12 @@ function TransferDetail({ label, value, copyValue }) {
   );
 }
 
-export default function BankInstructions({ order }) {
+export default function BankInstructions({
+  amount,
+  reference,
+  displayedReference = reference,
+  unavailableMessage,
+}) {
   const { t } = useTranslation();
   // Money must not be sent to an account that the operator has since replaced.
   const query = useShopConfig({ refetchOnMount: 'always' });
@@ -46,17 +50,17 @@ export default function BankInstructions({ order }) {
             />
             <TransferDetail
               label={t('payment.bank.reference')}
-              value={formatCode(order.number)}
-              copyValue={order.number}
+              value={displayedReference}
+              copyValue={reference}
             />
             <TransferDetail
               label={t('payment.amount')}
-              value={formatMoney(order.total)}
-              copyValue={order.total}
+              value={formatMoney(amount)}
+              copyValue={amount}
             />
           </Card>
         ) : (
-          <Notice tone="danger" message={t('payment.bank.unavailable')} />
+          <Notice tone="danger" message={unavailableMessage} />
         )
       }
     </QueryView>

@@ -1,4 +1,5 @@
 import { getPaymentState, getPollDeadline } from '@fyeka/domain/paymentStatus';
+import { formatCode } from '@fyeka/domain/text';
 import { useTranslation } from 'react-i18next';
 
 import { useOrderPayment, usePaymentRetry } from '../../hooks/usePayment';
@@ -40,7 +41,14 @@ function LoadedPayment({ header, order, payment }) {
           control={retry.form.control}
         />
       )}
-      {state === 'transfer' && <BankInstructions order={order} />}
+      {state === 'transfer' && (
+        <BankInstructions
+          amount={order.total}
+          reference={order.number}
+          displayedReference={formatCode(order.number)}
+          unavailableMessage={t('payment.bank.unavailable')}
+        />
+      )}
       <PaymentDetails order={order} />
     </Screen>
   );

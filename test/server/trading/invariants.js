@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { groupBy, sumBy } from '@fyeka/domain/collections';
 import { getReleaseAmounts } from '@fyeka/domain/sellerFunds';
+import { explainEntry } from '@fyeka/domain/statement';
 
 const COLLECTIONS = [
   'payments',
@@ -10,6 +11,7 @@ const COLLECTIONS = [
   'earnerBalances',
   'commissions',
   'products',
+  'ledger',
 ];
 
 const sumAmounts = (documents, isIncluded) =>
@@ -65,6 +67,16 @@ function assertEarningsMatchCommissions({ earnerBalances, commissions }) {
   }
 }
 
+function assertStatementsAddUp({ ledger }) {
+  for (const { amount, parts } of ledger.filter((entry) => entry.storeId).map(explainEntry)) {
+    if (parts.length > 0)
+      assert.equal(
+        sumBy(parts, (part) => part.amount),
+        amount,
+      );
+  }
+}
+
 function assertNoOversell({ products }) {
   for (const { stock, reserved } of products.flatMap((product) => [product, ...product.variants])) {
     assert.ok(reserved <= stock, `reserved ${reserved} exceeds stock ${stock}.`);
@@ -82,5 +94,6 @@ export async function assertInvariants(shop) {
   assertReversedOrdersAreRefunded(documents);
   assertPendingMatchesParcels(documents);
   assertEarningsMatchCommissions(documents);
+  assertStatementsAddUp(documents);
   assertNoOversell(documents);
 }

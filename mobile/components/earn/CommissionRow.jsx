@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import AmountStatus from '../payouts/AmountStatus';
+import Avatar from '../ui/Avatar';
+import ListItem from '../ui/ListItem';
+
+function getStage({ status, hasOpenReturn, confirmAt }) {
+  if (status === 'void') return 'void';
+  if (status !== 'pending') return 'confirmed';
+  if (hasOpenReturn) return 'openReturn';
+  return confirmAt ? 'delivered' : 'undelivered';
+}
+
+export default function CommissionRow({ commission }) {
+  const { t } = useTranslation();
+  const { buyerFirstName, amount, status, confirmAt } = commission;
+  const name = buyerFirstName || t('earn.unnamedFriend');
+  return (
+    <ListItem
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={t(`earn.stage.${getStage(commission)}`, { confirmAt })}
+      trailing={<AmountStatus amount={amount} status={status} />}
+    />
+  );
+}
