@@ -24,32 +24,45 @@ function buildLines(product) {
   return isEligible ? [{ productId: product.id, variantId, qty: 1 }] : [];
 }
 
-/** Reviews every line of `orders`. `offset` varies the reviews between calls. */
-async function reviewOrders(demo, orders, offset) {
+/** Returns a function that gives a product's next review, so that it gets none twice. */
+function createReviewSource(products) {
+  const nextIndexes = new Map(products.map(({ id }, index) => [id, index]));
+  return function getNextReview(productId) {
+    const index = nextIndexes.get(productId);
+    nextIndexes.set(productId, index + 1);
+    return DEMO_REVIEWS[index % DEMO_REVIEWS.length];
+  };
+}
+
+async function reviewOrders(demo, orders, getNextReview) {
   const parcels = (await Promise.all(orders.map(demo.getParcels))).flat();
   const purchases = parcels.flatMap((parcel) => parcel.lines.map((line) => ({ parcel, line })));
   await Promise.all(
-    purchases.map(({ parcel, line }, index) =>
+    purchases.map(({ parcel, line }) =>
       demo.call({ id: parcel.profileId }, 'submitReview', {
         parcelId: parcel.id,
         lineId: line.id,
-        ...DEMO_REVIEWS[(index + offset) % DEMO_REVIEWS.length],
+        ...getNextReview(line.productId),
       }),
     ),
   );
 }
 
 export async function seedDemoData(demo) {
-  const allLines = Object.values(demo.products).flatMap(buildLines);
+  const products = Object.values(demo.products);
+  const getNextReview = createReviewSource(products);
+  const allLines = products.flatMap(buildLines);
   for (const { buyer, daysAgo, productInterval } of OLDER_ORDERS) {
     const lines = allLines.filter((_line, index) => index % productInterval === 0);
     await demo.runInPast({ days: daysAgo }, async () => {
       const order = await demo.createDeliveredOrder(demo.accounts[buyer], { lines });
-      await reviewOrders(demo, [order], daysAgo);
+      await reviewOrders(demo, [order], getNextReview);
     });
   }
   for (const [daysAgo, orderKeys] of Object.entries(REVIEWED_ORDERS_BY_DAYS_AGO)) {
     const orders = orderKeys.map((key) => demo.orders[key]);
-    await demo.runInPast({ days: Number(daysAgo) }, () => reviewOrders(demo, orders, 0));
+    await demo.runInPast({ days: Number(daysAgo) }, () =>
+      reviewOrders(demo, orders, getNextReview),
+    );
   }
 }

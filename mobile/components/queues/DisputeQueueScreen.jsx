@@ -3,16 +3,17 @@ import { formatCode } from '@fyeka/domain/text';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useDocument } from '../../hooks/useDocument';
 import { formatTimeAgo } from '../../lib/dates';
 import { joinDetails } from '../../lib/orderText';
 import { formatRefundDestination, formatReturnSummary } from '../../lib/returnText';
 import QueueCard from './QueueCard';
 import QueueScreen from './QueueScreen';
 
-export default function DisputeQueueScreen() {
+function DisputeCard({ returnRequest }) {
   const { t } = useTranslation();
-
-  const renderDispute = ({ item: returnRequest }) => (
+  const mobileNumber = useDocument('returnContacts', returnRequest.id).data?.mobileNumber;
+  return (
     <QueueCard
       title={returnRequest.buyerName || t('returns.actor.buyer')}
       status={t(`queues.disputes.cause.${getDisputeCause(returnRequest)}.title`)}
@@ -20,7 +21,7 @@ export default function DisputeQueueScreen() {
       amount={returnRequest.refundAmount}
       details={[
         formatReturnSummary(returnRequest),
-        formatRefundDestination(returnRequest),
+        formatRefundDestination({ ...returnRequest, mobileNumber }),
         joinDetails([
           returnRequest.storeName,
           formatCode(returnRequest.orderNumber),
@@ -31,6 +32,10 @@ export default function DisputeQueueScreen() {
       onAction={() => router.push(`/admin/return/${returnRequest.id}`)}
     />
   );
+}
 
+const renderDispute = ({ item }) => <DisputeCard returnRequest={item} />;
+
+export default function DisputeQueueScreen() {
   return <QueueScreen name="disputes" renderItem={renderDispute} />;
 }
