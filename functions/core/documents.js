@@ -24,15 +24,15 @@ export async function listDocuments(query) {
 }
 
 /**
- * Calls `processDocument` for every result of `query`, a page at a time. A failure is logged and
- * skipped, so one bad document cannot stop a job. The document may be stale by the time it is
- * processed: read it again inside the transaction.
+ * Calls `processDocument(document, path)` for every result of `query`, a page at a time. A failure
+ * is logged and skipped, so one bad document cannot stop a job. The document may be stale by the
+ * time it is processed: read it again inside the transaction.
  */
 export async function processDocuments(query, processDocument, { concurrency = 1 } = {}) {
   const counts = { processedCount: 0, failedCount: 0 };
   async function processSnapshot(snapshot) {
     try {
-      await processDocument(readSnapshot(snapshot));
+      await processDocument(readSnapshot(snapshot), snapshot.ref.path);
       counts.processedCount += 1;
     } catch (error) {
       counts.failedCount += 1;

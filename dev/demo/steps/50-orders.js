@@ -2,12 +2,6 @@ import { randomInt } from 'node:crypto';
 import { groupBy } from '@fyeka/domain/collections';
 import { DEMO_ORDERS } from '../orderHistory.js';
 
-const BANK_ACCOUNT = {
-  bankName: 'Ruvu Bank',
-  accountName: 'Fyeka Limited',
-  accountNumber: '0150000123456',
-};
-
 async function payOrder(demo, order) {
   if (order.paymentMethod === 'cod') return;
   if (order.paymentMethod === 'bank') {
@@ -92,9 +86,6 @@ function listEvents(demo, key, { daysAgo, buyer, method, items, outcome = 'deliv
 
 /** Fills `demo.orders` with two weeks of orders, by the keys in dev/demo/orderHistory.js. */
 export async function seedDemoData(demo) {
-  const { settings } = await demo.createContext();
-  if (!settings.bankAccount) await demo.setSettings({ bankAccount: BANK_ACCOUNT });
-
   demo.orders = {};
   const events = Object.entries(DEMO_ORDERS)
     .flatMap(([key, order]) => listEvents(demo, key, order))

@@ -22,7 +22,7 @@ export function blockAccount(context, { profileId, blocked }) {
   const path = `profiles/${profileId}`;
 
   async function updateBlock(transaction) {
-    const profile = await transaction.getRequired(path, ({ isDeleting }) => !isDeleting);
+    const profile = await transaction.getRequired(path);
     if (profile.blocked === blocked) return;
     if (blocked) await applyBlock(transaction, profile);
     else removeBlock(transaction, profile);

@@ -1,3 +1,4 @@
+import { normalizeCode } from '@fyeka/domain/text';
 import * as logger from 'firebase-functions/logger';
 import { TimeoutError } from 'p-timeout';
 import { awaitProvider } from '../../core/providerCall.js';
@@ -62,5 +63,7 @@ export async function startGatewayPayment(context, payment) {
     return;
   }
   const { providerRef, redirectUrl = null } = started;
-  await db.doc(`payments/${payment.id}`).update({ providerRef, redirectUrl });
+  // The operator's order search matches this form.
+  const providerRefKey = normalizeCode(String(providerRef));
+  await db.doc(`payments/${payment.id}`).update({ providerRef, providerRefKey, redirectUrl });
 }

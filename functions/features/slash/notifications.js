@@ -21,10 +21,10 @@ function describePurchaseTerms(campaign) {
   };
 }
 
-export function describeSlashCut(campaign, { firstName, amount }) {
+export function describeSlashCut(campaign, { helperId, firstName, amount }) {
   const price = formatMoney(campaign.currentPrice);
   const remainingCount = campaign.helpersNeeded - campaign.cutCount;
-  return createNotification('slashCut', campaign, {
+  const notification = createNotification('slashCut', campaign, {
     en: {
       title: `${firstName || 'A friend'} cut ${formatMoney(amount)}`,
       body: `${campaign.title} is now ${price}. Friends still needed: ${remainingCount}.`,
@@ -34,6 +34,8 @@ export function describeSlashCut(campaign, { firstName, amount }) {
       body: `Bei ya ${campaign.title} sasa ni ${price}. Marafiki wanaohitajika bado: ${remainingCount}.`,
     },
   });
+  // The text names the helper, so the deletion of their account finds the item by `actorId`.
+  return { ...notification, actorId: helperId };
 }
 
 export function describeSlashCompleted(campaign) {

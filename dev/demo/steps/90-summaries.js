@@ -1,0 +1,3 @@
+export async function seedDemoData(demo) {
+  await demo.runJob('writeDailySummaries');
+}

@@ -1,0 +1,71 @@
+import { getUniqueValues, indexById } from '@fyeka/domain/collections';
+import {
+  findDateRangeProblem,
+  findEntryCountProblem,
+  getDateRangeBounds,
+  MAX_LEDGER_EXPORT_ENTRIES,
+} from '@fyeka/domain/ledgerExport';
+import { formatCode } from '@fyeka/domain/text';
+import { getLocalDate, getLocalTime } from '@fyeka/domain/time';
+import { listPageByCreatedAt } from '../../core/createdAtPaging.js';
+import { BYTE_ORDER_MARK, formatCsvRows } from '../../core/csv.js';
+import { getDocuments } from '../../core/documents.js';
+import { throwIfProblem } from '../../core/refusal.js';
+
+const PAGE_SIZE = 1000;
+const HEADINGS = [
+  'Date',
+  'Time',
+  'Entry',
+  'Kind',
+  'Order',
+  'Store',
+  'Account',
+  'Owner',
+  'Debit',
+  'Credit',
+];
+
+function listLegRows(entry, storesById) {
+  return entry.legs.map(({ account, ownerId, amount }) => [
+    getLocalDate(entry.createdAt),
+    getLocalTime(entry.createdAt),
+    entry.id,
+    entry.kind,
+    entry.orderNumber && formatCode(entry.orderNumber),
+    storesById[entry.storeId]?.name,
+    account,
+    ownerId,
+    amount > 0 ? amount : null,
+    amount < 0 ? -amount : null,
+  ]);
+}
+
+async function checkEntryCount(entriesQuery) {
+  const snapshot = await entriesQuery
+    .limit(MAX_LEDGER_EXPORT_ENTRIES + 1)
+    .count()
+    .get();
+  throwIfProblem(findEntryCountProblem(snapshot.data().count));
+}
+
+/** Returns one page of the ledger as CSV, a row per leg. The pages concatenate to the file. */
+export async function exportLedger({ db }, { cursor, ...dateRange }) {
+  throwIfProblem(findDateRangeProblem(dateRange));
+  const { startAt, endAt } = getDateRangeBounds(dateRange);
+  const entriesQuery = db
+    .collection('ledger')
+    .where('createdAt', '>=', startAt)
+    .where('createdAt', '<', endAt);
+  if (!cursor) await checkEntryCount(entriesQuery);
+
+  const paging = { cursor, pageSize: PAGE_SIZE, direction: 'asc' };
+  const page = await listPageByCreatedAt(entriesQuery, paging);
+  const storeIds = getUniqueValues(page.items.map((entry) => entry.storeId));
+  const storePaths = storeIds.map((id) => `stores/${id}`);
+  const storesById = indexById(await getDocuments(db, storePaths));
+
+  const header = cursor ? '' : BYTE_ORDER_MARK + formatCsvRows([HEADINGS]);
+  const rows = page.items.flatMap((entry) => listLegRows(entry, storesById));
+  return { csv: header + formatCsvRows(rows), cursor: page.cursor };
+}
