@@ -8,11 +8,11 @@ import {
   countParcels,
   describeParcelQueue,
   describeParcelSearch,
-  describeRequestedReturns,
   getSellerSummary,
   markDelivered,
   shipParcels,
 } from '../lib/fulfilment';
+import { describeSellerReturns } from '../lib/returns';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
 import { useLiveList } from './useLiveList';
@@ -37,7 +37,7 @@ export function useSellerTasks() {
   const { uid } = useAccount();
   return combineQueries({
     parcels: useLiveList(uid && describeParcelQueue(uid, 'confirmed', TASK_PREVIEW_COUNT)),
-    returns: useLiveList(uid && describeRequestedReturns(uid, TASK_PREVIEW_COUNT)),
+    returns: useLiveList(uid && describeSellerReturns(uid, 'requested', TASK_PREVIEW_COUNT)),
   });
 }
 

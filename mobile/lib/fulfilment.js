@@ -1,6 +1,7 @@
 import { normalizeCode } from '@fyeka/domain/text';
 
 import { countDocuments } from './firestore';
+import { getPrefixFilters } from './prefixFilters';
 import { callServer } from './server';
 
 export const PARCEL_QUEUES = [
@@ -13,11 +14,9 @@ export const PARCEL_QUEUES = [
 ];
 
 // Firestore bills a count of up to 1,000 documents as one read.
-const MAX_QUEUE_COUNT = 1000;
+export const MAX_QUEUE_COUNT = 1000;
 
 const OLDEST_FIRST_QUEUES = ['confirmed', 'shipped'];
-// Sorts after every character of an order number, which makes a range query a prefix match.
-const PREFIX_RANGE_END = '\uF8FF';
 
 export function describeParcelQueue(uid, status, limit) {
   return {
@@ -36,24 +35,8 @@ export function describeParcelSearch(uid, searchText) {
   const prefix = normalizeCode(searchText).replace(/^#/, '');
   return {
     collection: 'parcels',
-    where: [
-      ['sellerId', '==', uid],
-      ['orderNumber', '>=', prefix],
-      ['orderNumber', '<', prefix + PREFIX_RANGE_END],
-    ],
+    where: [['sellerId', '==', uid], ...getPrefixFilters('orderNumber', prefix)],
     orderBy: [['orderNumber', 'asc']],
-  };
-}
-
-export function describeRequestedReturns(uid, limit) {
-  return {
-    collection: 'returns',
-    where: [
-      ['sellerId', '==', uid],
-      ['status', '==', 'requested'],
-    ],
-    orderBy: [['createdAt', 'asc']],
-    limit,
   };
 }
 

@@ -1,8 +1,6 @@
 import { getServerTime } from './clock';
 import { countDocuments, listDocuments } from './firestore';
-
-// Firestore bills a count of up to 1,000 documents as one read.
-const MAX_QUEUE_COUNT = 1000;
+import { MAX_QUEUE_COUNT } from './fulfilment';
 
 /**
  * The operator's queues, in display order. Each has the route `/admin/queue/<name>` and the texts

@@ -14,10 +14,15 @@ export const describeOrderReturns = (uid, orderId) => ({
   limit: MAX_ORDER_RETURNS,
 });
 
-export function describeSellerReturns(uid, tab) {
+export function describeSellerReturns(uid, tab, limit) {
   const where = [['sellerId', '==', uid]];
   if (tab !== 'all') where.push(['status', '==', tab]);
-  return { collection: 'returns', where, orderBy: [['createdAt', tab === 'all' ? 'desc' : 'asc']] };
+  return {
+    collection: 'returns',
+    where,
+    orderBy: [['createdAt', tab === 'all' ? 'desc' : 'asc']],
+    limit,
+  };
 }
 
 export const requestReturn = (input) => callServer('requestReturn', input);

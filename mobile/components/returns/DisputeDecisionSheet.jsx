@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useDecideDispute } from '../../hooks/useReturns';
 import Button from '../ui/Button';
+import OptionCardField from '../ui/form/OptionCardField';
 import TextField from '../ui/form/TextField';
 import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
-import OptionCardField from './OptionCardField';
 
 const DECISION_ICONS = {
   approve: 'cube-outline',

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useReceiveReturn } from '../../hooks/useReturns';
 import Button from '../ui/Button';
+import OptionCardField from '../ui/form/OptionCardField';
 import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
-import OptionCardField from './OptionCardField';
 
 const STOCK_ACTION_ICONS = { restock: 'cube-outline', discard: 'trash-outline' };
 

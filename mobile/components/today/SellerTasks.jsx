@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useParcelCounts, useSellerTasks } from '../../hooks/useFulfilment';
 import { formatQueueCount } from '../../lib/fulfilment';
 import SellerParcelCard from '../fulfilment/SellerParcelCard';
+import SellerReturnCard from '../returns/SellerReturnCard';
 import Button from '../ui/Button';
 import ListSkeleton from '../ui/ListSkeleton';
 import Notice from '../ui/Notice';
 import QueryView from '../ui/QueryView';
 import SectionHeader from '../ui/SectionHeader';
-import ReturnTaskCard from './ReturnTaskCard';
 
 const openShippingQueue = () => router.navigate('/seller/orders?queue=confirmed');
 
@@ -31,7 +31,7 @@ function TaskCards({ parcels, returns, onShip }) {
         <SellerParcelCard key={parcel.id} parcel={parcel} onShip={onShip} />
       ))}
       {returns.map((returnRequest) => (
-        <ReturnTaskCard key={returnRequest.id} returnRequest={returnRequest} />
+        <SellerReturnCard key={returnRequest.id} returnRequest={returnRequest} />
       ))}
       {returns.length > 0 && (
         <Button

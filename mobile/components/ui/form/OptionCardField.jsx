@@ -1,14 +1,14 @@
 import { useController } from 'react-hook-form';
 
-import Column from '../ui/Column';
-import Field from '../ui/form/Field';
-import OptionCard from '../ui/OptionCard';
+import Column from '../Column';
+import Field from './Field';
+import OptionCard from '../OptionCard';
 
 /** A radio group of cards. `options` is an array of `{ value, icon, title, subtitle }`. */
-export default function OptionCardField({ control, name, rules, label, options }) {
+export default function OptionCardField({ control, name, rules, label, hint, options }) {
   const { field, fieldState } = useController({ control, name, rules });
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Column gap="sm" role="radiogroup" aria-label={label}>
         {options.map(({ value, ...option }) => (
           <OptionCard
