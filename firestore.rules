@@ -239,6 +239,10 @@ service cloud.firestore {
 
     // Operator console
 
+    match /reports/{reportId} {
+      allow read: if isOperator();
+    }
+
     match /operatorActions/{actionId} {
       allow read: if isOperator();
     }

@@ -3,7 +3,7 @@ import { findTextProblem } from './validation.js';
 
 export const REFERRAL_CODE_LENGTH = 6;
 
-/** Whether each topic is pushed. The inbox receives every topic but a disabled `marketing`. */
+/** Whether each topic raises a push or a local alert. The inbox receives every topic. */
 export const DEFAULT_NOTIFICATION_SETTINGS = {
   orders: true,
   messages: true,

@@ -19,7 +19,12 @@
  * @typedef {object} PushService
  * @property {(profileId: string, message: PushMessage) => Promise<void>} send
  *
- * @typedef {{ title: string, body: string, link: string }} PushMessage
+ * @typedef {object} PushMessage Deliver `link` and `itemId` as the notification's data.
+ * @property {string} title
+ * @property {string} body
+ * @property {string} link The app route that a tap opens.
+ * @property {string} itemId The inbox item that a tap marks as read.
+ * @property {{ token: string, platform: 'android' | 'ios' }[]} devices The account's phones.
  *
  * @typedef {object} PaymentGateway
  * @property {{ mobile?: AmountRange, card?: AmountRange }} methods

@@ -2,6 +2,7 @@ import { createContext } from '../../functions/core/context.js';
 import { getDocument, listDocuments } from '../../functions/core/documents.js';
 import { SETTINGS_PATH } from '../../functions/core/settings.js';
 import * as accountBuilders from './accountBuilders.js';
+import * as chatBuilders from './chatBuilders.js';
 import * as dealBuilders from './dealBuilders.js';
 import * as moneyBuilders from './moneyBuilders.js';
 import * as orderBuilders from './orderBuilders.js';
@@ -37,6 +38,7 @@ export function createShopDriver(server, settlePayment) {
   };
   for (const [name, builder] of Object.entries({
     ...accountBuilders,
+    ...chatBuilders,
     ...dealBuilders,
     ...moneyBuilders,
     ...orderBuilders,

@@ -1,9 +1,10 @@
-import { getDocument } from '../../core/documents.js';
 import { generateId } from '../../core/ids.js';
-import { awaitProvider } from '../../core/providerCall.js';
+import { pushInboxItem } from './pushInboxItem.js';
 
 /**
  * @typedef {object} Notification
+ * @property {string} [id] Replaces the inbox item that has this id, instead of adding one.
+ * @property {string} [actorId] The account that it quotes. Deleting that account deletes the item.
  * @property {string} kind Names the event, such as 'parcelShipped'.
  * @property {'orders' | 'messages' | 'slash' | 'money' | 'marketing'} topic
  * @property {string} link The app route of its subject.
@@ -12,22 +13,16 @@ import { awaitProvider } from '../../core/providerCall.js';
  * @typedef {{ title: string, body: string }} NotificationText
  */
 
-async function sendPush({ config, db, services }, profileId, { topic, link, text }) {
-  if (!services.push) return;
-  const profile = await getDocument(db, `profiles/${profileId}`);
-  if (!profile?.notifications[topic]) return;
-  await awaitProvider(config, services.push.send(profileId, { ...text[profile.language], link }));
-}
-
 /**
  * Adds `notification` to the inbox of `profileId`, and pushes it after the commit.
  * @param {Notification} notification
  */
 export function notifyProfile(transaction, profileId, notification) {
-  transaction.create(`profiles/${profileId}/inbox/${generateId()}`, {
+  const itemId = notification.id ?? generateId();
+  const item = transaction.set(`profiles/${profileId}/inbox/${itemId}`, {
     ...notification,
     read: false,
     createdAt: transaction.now,
   });
-  transaction.runAfterCommit(() => sendPush(transaction.context, profileId, notification));
+  transaction.runAfterCommit(() => pushInboxItem(transaction.context, profileId, item));
 }
