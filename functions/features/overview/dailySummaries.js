@@ -48,15 +48,20 @@ async function summarizeDay(db, date) {
 }
 
 /**
- * Rewrites the summary of every past day that the overview shows. That fills in missed days, and
- * removes a parcel that was cancelled later from the day of its sale.
+ * Rewrites, once a day, the summary of every past day that the overview shows. That fills in missed
+ * days, and removes a parcel that was cancelled later from the day of its sale.
  */
 export async function writeDailySummaries({ db, now }) {
-  const dates = listPastDates(now);
-  const writeSummary = async (date) =>
-    db.doc(getSummaryPath(date)).set(await summarizeDay(db, date));
-  await pMap(dates, writeSummary, { concurrency: CONCURRENT_DAY_COUNT });
-  return { processedCount: dates.length };
+  const pastDates = listPastDates(now);
+  const storedSummaries = await getDocuments(db, pastDates.map(getSummaryPath));
+  const staleDates = pastDates.filter(
+    (_date, index) => (storedSummaries[index]?.writtenAt ?? 0) < getStartOfDay(now),
+  );
+  async function writeSummary(date) {
+    await db.doc(getSummaryPath(date)).set({ ...(await summarizeDay(db, date)), writtenAt: now });
+  }
+  await pMap(staleDates, writeSummary, { concurrency: CONCURRENT_DAY_COUNT });
+  return { processedCount: staleDates.length };
 }
 
 /** Returns a summary per day, oldest first. Today, and a day without one, is aggregated live. */
