@@ -1,0 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import RequireAccount from '../../../components/account/RequireAccount';
+import NewThreadScreen from '../../../components/chat/NewThreadScreen';
+
+export default function NewThreadRoute() {
+  const { t } = useTranslation();
+  const { storeId, parcelId, productId } = useLocalSearchParams();
+  return (
+    <RequireAccount title={t('chat.title')}>
+      <NewThreadScreen storeId={storeId} parcelId={parcelId} productId={productId} />
+    </RequireAccount>
+  );
+}

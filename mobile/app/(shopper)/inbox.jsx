@@ -1,0 +1,13 @@
+import { useTranslation } from 'react-i18next';
+
+import RequireAccount from '../../components/account/RequireAccount';
+import InboxScreen from '../../components/inbox/InboxScreen';
+
+export default function InboxRoute() {
+  const { t } = useTranslation();
+  return (
+    <RequireAccount title={t('inbox.title')}>
+      <InboxScreen />
+    </RequireAccount>
+  );
+}
