@@ -42,6 +42,12 @@ export const QUEUES = {
     icon: 'cash-outline',
     tone: 'waiting',
   },
+  reports: {
+    collection: 'reports',
+    getFilters: () => [['status', '==', 'open']],
+    icon: 'flag-outline',
+    tone: 'danger',
+  },
 };
 
 function describeQueue(name) {

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useAlerts } from '../../hooks/useAlerts';
 import { useCartSync } from '../../hooks/useCartSync';
 import { useOrderRecovery } from '../../hooks/useOrderRecovery';
 import { useProfileSync } from '../../hooks/useProfileSync';
@@ -18,5 +19,6 @@ export default function AppListeners() {
   useCartSync();
   useOrderRecovery();
   useLinkCopyToast();
+  useAlerts();
   return null;
 }

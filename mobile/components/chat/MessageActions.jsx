@@ -24,7 +24,12 @@ export default function MessageActions({ message, onReport, onDone }) {
     <Row gap="lg">
       <Button variant="link" icon="copy-outline" label={t('chat.copy')} onPress={copyText} />
       {onReport && (
-        <Button variant="link" icon="flag-outline" label={t('chat.report')} onPress={reportMessage} />
+        <Button
+          variant="link"
+          icon="flag-outline"
+          label={t('chat.report')}
+          onPress={reportMessage}
+        />
       )}
     </Row>
   );

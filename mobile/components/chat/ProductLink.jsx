@@ -8,7 +8,9 @@ const PICTURE_SIZE = 40;
 export default function ProductLink({ product: { id, title, image, categoryId }, subtitle }) {
   return (
     <ListItem
-      leading={<ProductPicture image={image} categoryId={categoryId} seed={id} size={PICTURE_SIZE} />}
+      leading={
+        <ProductPicture image={image} categoryId={categoryId} seed={id} size={PICTURE_SIZE} />
+      }
       title={title}
       subtitle={subtitle}
       numberOfLines={1}

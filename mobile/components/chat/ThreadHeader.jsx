@@ -58,7 +58,9 @@ export default function ThreadHeader({ thread, productId }) {
         {hasPendingProduct ? (
           <PendingProductLink productId={productId} />
         ) : (
-          thread.product && <ProductLink product={thread.product} subtitle={t('chat.viewProduct')} />
+          thread.product && (
+            <ProductLink product={thread.product} subtitle={t('chat.viewProduct')} />
+          )
         )}
       </Header>
       <Sheet visible={isMenuOpen} title={name} onClose={() => setIsMenuOpen(false)}>

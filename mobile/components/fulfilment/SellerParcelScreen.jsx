@@ -9,6 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { buildPackingSlip } from '../../lib/documents/packingSlip';
 import OfflineNotice from '../account/OfflineNotice';
+import MessageBuyerButton from '../chat/MessageBuyerButton';
 import CancelParcelSheet from '../orders/CancelParcelSheet';
 import DeliveryCard from '../orders/DeliveryCard';
 import OrderLineRow from '../orders/OrderLineRow';
@@ -73,6 +74,7 @@ function ParcelDetail({ parcel }) {
       </Card>
       <DeliveryCard buyerName={parcel.buyerName} address={address}>
         {address.phone ? <CallBuyerButton phone={address.phone} /> : null}
+        <MessageBuyerButton parcelId={parcel.id} />
       </DeliveryCard>
       <Card>
         <ParcelTimeline parcel={parcel} />

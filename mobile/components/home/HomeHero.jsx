@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import UnreadButton from '../inbox/UnreadButton';
 import Hero from '../ui/Hero';
-import IconButton from '../ui/IconButton';
 import Logo from '../ui/Logo';
 import Row from '../ui/Row';
 import SearchField from '../ui/SearchField';
@@ -14,18 +14,8 @@ export default function HomeHero() {
       <Row justify="space-between">
         <Logo onHero />
         <Row gap="md">
-          <IconButton
-            variant="onHero"
-            icon="chatbubble-outline"
-            label={t('home.messages')}
-            onPress={() => router.push('/chat')}
-          />
-          <IconButton
-            variant="onHero"
-            icon="notifications-outline"
-            label={t('home.notifications')}
-            onPress={() => router.push('/inbox')}
-          />
+          <UnreadButton source="chat" variant="onHero" />
+          <UnreadButton source="inbox" variant="onHero" />
         </Row>
       </Row>
       <SearchField

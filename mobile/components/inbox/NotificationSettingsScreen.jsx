@@ -20,7 +20,10 @@ export default function NotificationSettingsScreen() {
   const { settings, setTopicEnabled } = useNotificationSettings();
 
   return (
-    <Screen width="form" header={<Header title={t('inbox.settings.title')} fallbackHref="/profile" />}>
+    <Screen
+      width="form"
+      header={<Header title={t('inbox.settings.title')} fallbackHref="/profile" />}
+    >
       <OfflineNotice />
       <AlertPermissionNotice />
       <SectionHeader title={t('inbox.settings.heading')} />

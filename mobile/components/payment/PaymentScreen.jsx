@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrderPayment, usePaymentRetry } from '../../hooks/usePayment';
 import { useServerTime } from '../../hooks/useServerTime';
 import PaymentMethods from '../checkout/PaymentMethods';
+import AlertPermissionOffer from '../inbox/AlertPermissionOffer';
 import Header from '../ui/Header';
 import QueryView from '../ui/QueryView';
 import Screen from '../ui/Screen';
@@ -50,6 +51,7 @@ function LoadedPayment({ header, order, payment }) {
         />
       )}
       <PaymentDetails order={order} />
+      {order.status === 'confirmed' && <AlertPermissionOffer topic="orders" />}
     </Screen>
   );
 }

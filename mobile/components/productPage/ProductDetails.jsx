@@ -2,6 +2,7 @@ import { getAvailableStock } from '@fyeka/domain/stock';
 import { useTranslation } from 'react-i18next';
 
 import SimilarProducts from '../products/SimilarProducts';
+import ReportButton from '../reports/ReportButton';
 import SlashOfferCard from '../slash/SlashOfferCard';
 import SectionHeader from '../ui/SectionHeader';
 import Text from '../ui/Text';
@@ -48,6 +49,12 @@ export default function ProductDetails({ page, selection }) {
       ) : null}
       <ProductReviews product={product} reviews={reviews} />
       <SimilarProducts product={product} />
+      <ReportButton
+        kind="listing"
+        targetId={product.id}
+        authorId={store.ownerId}
+        excerpt={product.title}
+      />
     </>
   );
 }

@@ -19,7 +19,7 @@ const LINKS = {
   help: { href: '/help', icon: 'help-circle-outline' },
 };
 
-export default function ProfileLink({ name }) {
+export default function ProfileLink({ name, trailing }) {
   const { t } = useTranslation();
   const { href, icon, tone } = LINKS[name];
   return (
@@ -27,6 +27,7 @@ export default function ProfileLink({ name }) {
       icon={icon}
       tone={tone}
       title={t(`profile.links.${name}`)}
+      trailing={trailing}
       onPress={() => router.navigate(href)}
     />
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useShopConfig } from '../../hooks/useShopConfig';
 import { signOutUser } from '../../lib/account';
+import UnreadBadge from '../inbox/UnreadBadge';
 import Card from '../ui/Card';
 import { confirmAction } from '../ui/confirmAction';
 import ListItem from '../ui/ListItem';
@@ -37,8 +38,8 @@ export default function ProfileScreen() {
         <ProfileLink name="orders" />
         <ProfileLink name="slashes" />
         <ProfileLink name="saved" />
-        <ProfileLink name="chat" />
-        <ProfileLink name="inbox" />
+        <ProfileLink name="chat" trailing={<UnreadBadge source="chat" />} />
+        <ProfileLink name="inbox" trailing={<UnreadBadge source="inbox" />} />
       </Card>
       <Card gap="none">
         <ProfileLink name="earn" />

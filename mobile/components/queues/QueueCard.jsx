@@ -6,8 +6,17 @@ import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-/** One item of a queue: who (`title`), how much, lines of `details` and the next step. */
-export default function QueueCard({ title, status, tone, amount, details, actionLabel, onAction }) {
+/** One item of a queue: who (`title`), how much, any `children`, lines of `details` and the next step. */
+export default function QueueCard({
+  title,
+  status,
+  tone,
+  amount,
+  details,
+  actionLabel,
+  onAction,
+  children,
+}) {
   return (
     <Card
       edge={tone}
@@ -21,6 +30,7 @@ export default function QueueCard({ title, status, tone, amount, details, action
         <Pill label={status} tone={tone} />
       </Row>
       {amount !== undefined && <Text variant="figure">{formatMoney(amount)}</Text>}
+      {children}
       {details.filter(Boolean).map((detail) => (
         <Text key={detail} variant="caption" color="secondary">
           {detail}

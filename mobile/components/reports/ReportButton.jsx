@@ -28,7 +28,11 @@ export default function ReportButton({ kind, targetId, authorId, excerpt, iconOn
         <Button variant="link" {...buttonProps} />
       )}
       {isSheetOpen && (
-        <ReportSheet target={{ kind, targetId }} excerpt={excerpt} onClose={() => setIsSheetOpen(false)} />
+        <ReportSheet
+          target={{ kind, targetId }}
+          excerpt={excerpt}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useResolveReport } from '../../hooks/useReports';
-import OptionCardField from '../returns/OptionCardField';
 import Button from '../ui/Button';
+import OptionCardField from '../ui/form/OptionCardField';
 import TextField from '../ui/form/TextField';
 import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
@@ -41,7 +41,9 @@ export default function ReportDecisionSheet({ report, onClose }) {
       title={t(`reports.subject.${report.kind}`, { name: report.authorName || t('chat.customer') })}
       isDirty={form.formState.dirtyFields.note}
       onClose={onClose}
-      footer={<Button label={t('reports.confirm')} loading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <Button label={t('reports.confirm')} loading={form.isSubmitting} onPress={form.submit} />
+      }
     >
       <OptionCardField
         control={form.control}

@@ -36,7 +36,9 @@ export default function ReportSheet({ target, excerpt, onClose }) {
       title={t(`reports.title.${target.kind}`)}
       isDirty={form.formState.dirtyFields.note}
       onClose={onClose}
-      footer={<Button label={t('reports.submit')} loading={form.isSubmitting} onPress={form.submit} />}
+      footer={
+        <Button label={t('reports.submit')} loading={form.isSubmitting} onPress={form.submit} />
+      }
     >
       <OfflineNotice />
       {excerpt ? (

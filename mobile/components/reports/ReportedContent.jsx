@@ -19,7 +19,9 @@ export default function ReportedContent({ content }) {
   return (
     <Card tone="neutral" gap="xs" onPress={productId && openProduct} style={styles.copy}>
       {title ? (
-        <Text variant="bodyStrong">{joinDetails([title, retailPrice && formatMoney(retailPrice)])}</Text>
+        <Text variant="bodyStrong">
+          {joinDetails([title, retailPrice && formatMoney(retailPrice)])}
+        </Text>
       ) : null}
       {images.length > 0 && (
         <Row wrap>

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../lib/dates';
+import ReportButton from '../reports/ReportButton';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import ListItem from '../ui/ListItem';
 import Stars from '../ui/Stars';
 import Text from '../ui/Text';
 
-/** `action` is a control beside the stars. Other props are those of Card. */
-export default function ReviewCard({ review, action, ...props }) {
+/** Props other than `review` are those of Card. */
+export default function ReviewCard({ review, ...props }) {
   const { t } = useTranslation();
-  const { firstName, stars, text, createdAt } = review;
+  const { id, profileId, firstName, stars, text, createdAt } = review;
   const name = firstName || t('product.anonymousReviewer');
   return (
     <Card gap="xs" {...props}>
@@ -19,7 +20,16 @@ export default function ReviewCard({ review, action, ...props }) {
         title={name}
         subtitle={formatDate(createdAt)}
         trailing={<Stars value={stars} />}
-        action={action}
+        action={
+          <ReportButton
+            key={id}
+            iconOnly
+            kind="review"
+            targetId={id}
+            authorId={profileId}
+            excerpt={text}
+          />
+        }
       />
       {text ? <Text>{text}</Text> : null}
     </Card>

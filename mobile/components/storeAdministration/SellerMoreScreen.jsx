@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
 import { useOwnStore } from '../../hooks/useOwnStore';
+import UnreadBadge from '../inbox/UnreadBadge';
 import RoleSwitcher from '../profile/RoleSwitcher';
 import Card from '../ui/Card';
 import Header from '../ui/Header';
@@ -46,7 +47,13 @@ export default function SellerMoreScreen() {
           icon="return-down-back-outline"
           tone="waiting"
         />
-        <MoreLink name="chat" href="/chat" icon="chatbubble-outline" tone="transit" />
+        <MoreLink
+          name="chat"
+          href="/chat"
+          icon="chatbubble-outline"
+          tone="transit"
+          trailing={<UnreadBadge source="chat" />}
+        />
       </Card>
       <Card gap="none">
         <MoreLink name="import" href="/seller/import" icon="cloud-upload-outline" tone="success" />

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useRefreshParcels, useSellerSummary } from '../../hooks/useFulfilment';
 import { useOwnStore } from '../../hooks/useOwnStore';
 import ShipParcelsSheet from '../fulfilment/ShipParcelsSheet';
+import UnreadButton from '../inbox/UnreadButton';
 import Header from '../ui/Header';
-import IconButton from '../ui/IconButton';
 import ListSkeleton from '../ui/ListSkeleton';
 import Notice from '../ui/Notice';
 import QueryView from '../ui/QueryView';
@@ -31,11 +31,10 @@ export default function TodayScreen() {
           title={store?.name ?? t('tabs.today')}
           subtitle={t('today.role')}
           actions={
-            <IconButton
-              icon="notifications-outline"
-              label={t('today.inbox')}
-              onPress={() => router.push('/inbox')}
-            />
+            <>
+              <UnreadButton source="chat" />
+              <UnreadButton source="inbox" />
+            </>
           }
         />
       }

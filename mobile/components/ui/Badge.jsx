@@ -4,6 +4,7 @@ import Text from './Text';
 
 const MAX_COUNT = 99;
 
+/** `count` is a number, or a text such as '9+' when only a lower bound is known. */
 export default function Badge({ count, style }) {
   if (!count) return null;
   return (
