@@ -15,6 +15,7 @@ import PaymentDetails from './PaymentDetails';
 import PaymentOutcome from './PaymentOutcome';
 
 function LoadedPayment({ header, order, payment }) {
+  const { t } = useTranslation();
   const now = useServerTime([getPollDeadline(payment), order.paymentDeadline]);
   const state = getPaymentState(order, payment, now);
   const retry = usePaymentRetry(order, payment);
