@@ -138,6 +138,10 @@ service cloud.firestore {
       allow read: if isUser(resource.data.ownerId) || isOperator();
     }
 
+    match /listingImports/{storeId} {
+      allow read: if isOperator() || ownsStore(storeId);
+    }
+
     match /products/{productId} {
       allow read: if resource == null
         || resource.data.active == true

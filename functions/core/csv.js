@@ -3,8 +3,9 @@ import Papa from 'papaparse';
 /** Starts a CSV file, so that Excel reads it as UTF-8. */
 export const BYTE_ORDER_MARK = '\uFEFF';
 
-// Papa Parse's default pattern does not match a cell that contains a line break.
-const FORMULA_PREFIX = /^[=+\-@\t\r\n]/;
+// Papa Parse's default pattern does not match a cell that contains a line break. A cell that
+// already looks escaped is escaped again, so that an import can always remove one apostrophe.
+const FORMULA_PREFIX = /^'*[=+\-@\t\r\n]/;
 
 /**
  * Formats `rows`, arrays of cells, as CSV lines that each end with CRLF, so pages concatenate.

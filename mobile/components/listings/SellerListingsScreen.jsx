@@ -74,12 +74,24 @@ export default function SellerListingsScreen() {
         large
         title={t('tabs.listings')}
         actions={
-          <IconButton
-            variant="primary"
-            icon="add"
-            label={t('listings.add')}
-            onPress={openNewListing}
-          />
+          <>
+            <IconButton
+              icon="cloud-upload-outline"
+              label={t('listingImport.title')}
+              onPress={() => router.push('/seller/import')}
+            />
+            <IconButton
+              icon="download-outline"
+              label={t('sellerExports.title')}
+              onPress={() => router.push('/seller/export')}
+            />
+            <IconButton
+              variant="primary"
+              icon="add"
+              label={t('listings.add')}
+              onPress={openNewListing}
+            />
+          </>
         }
       >
         <SearchField

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { SIZES } from '../../constants/theme';
 import { formatDateTime } from '../../lib/dates';
 import { formatLineTitle } from '../../lib/orderText';
+import ReorderButton from '../quickOrder/ReorderButton';
 import ProductPicture from '../shop/ProductPicture';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -14,13 +15,16 @@ import Text from '../ui/Text';
 import OrderStatusPill from './OrderStatusPill';
 import PayNowButton from './PayNowButton';
 
+const ACTION_BUTTONS = { placed: PayNowButton, delivered: ReorderButton };
+
 export default function OrderCard({ order }) {
   const { t } = useTranslation();
   const [firstLine, ...otherLines] = order.lines;
+  const ActionButton = ACTION_BUTTONS[order.status];
   return (
     <Card
       onPress={() => router.push(`/orders/${order.id}`)}
-      footer={order.status === 'placed' && <PayNowButton order={order} size="small" />}
+      footer={ActionButton && <ActionButton key={order.id} order={order} size="small" />}
     >
       <Row wrap justify="space-between">
         <Text variant="bodyStrong">{formatCode(order.number)}</Text>

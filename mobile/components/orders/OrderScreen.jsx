@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrderDetail } from '../../hooks/useOrders';
 import { buildReceipt } from '../../lib/documents/receipt';
 import OfflineNotice from '../account/OfflineNotice';
+import ReorderButton from '../quickOrder/ReorderButton';
 import Header from '../ui/Header';
 import Notice from '../ui/Notice';
 import QueryView from '../ui/QueryView';
@@ -45,6 +46,7 @@ function OrderDetail({ order, parcels, refunds }) {
             buildDocument={() => buildReceipt({ order, parcels, refunds })}
           />
         )}
+        {order.status !== 'placed' && <ReorderButton flex order={order} />}
       </Row>
       {canCancelOrder(parcels) && <CancelOrderButton order={order} parcels={parcels} />}
     </>

@@ -33,7 +33,7 @@ export default function Stepper({ value, onChange, min = 1, max = 99999, label, 
     const digits = text.trim().replace(/[,. ](?=\d{3}\b)/g, '');
     if (!/^\d*$/.test(digits)) return;
     setDraft(Number(digits) > max ? String(max) : digits);
-    if (digits) emitChange(Number(digits));
+    if (digits || min === 0) emitChange(Number(digits));
   }
 
   function handleBlur() {

@@ -1,0 +1,74 @@
+import { getUniqueValues } from '@fyeka/domain/collections';
+import { Timestamp } from 'firebase-admin/firestore';
+import pMap from 'p-map';
+import { readSnapshot } from '../../core/documents.js';
+import { getEntryKeys } from './matchEntries.js';
+
+const INDEX_FIELDS = ['title', 'titleKey', 'skuKey', 'deleted', 'soldCount'];
+const MAX_DISJUNCTIONS = 30;
+const QUERY_CONCURRENCY = 8;
+// Up to this ratio, one query for the whole store is cheaper than queries by key.
+const MAX_SCANNED_LISTINGS_PER_ENTRY = 10;
+
+/**
+ * The match keys of every listing that a file can refer to, as of `readTime`.
+ * @typedef {{ listings: Map<string, object>, readTime: Timestamp }} ListingIndex
+ */
+
+export function splitIntoBatches(items, batchSize) {
+  return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
+function getStoreQuery({ db, caller }) {
+  return db.collection('products').where('storeId', '==', caller.storeId);
+}
+
+function buildKeyQueries(query, entries) {
+  const entryKeys = entries.map(getEntryKeys);
+  return ['id', 'skuKey', 'titleKey'].flatMap((field) => {
+    const values = getUniqueValues(entryKeys.map((keys) => keys[field]));
+    return splitIntoBatches(values, MAX_DISJUNCTIONS).map((batch) =>
+      query.where(field, 'in', batch),
+    );
+  });
+}
+
+/** Loads the ListingIndex for `entries`. Its reads are bounded by the size of the file, not of the store. */
+export async function loadListingIndex(context, entries) {
+  const query = getStoreQuery(context).where('deleted', '==', false);
+  const maxScanCount = entries.length * MAX_SCANNED_LISTINGS_PER_ENTRY;
+  const countSnapshot = await query
+    .limit(maxScanCount + 1)
+    .count()
+    .get();
+  const queries =
+    countSnapshot.data().count <= maxScanCount ? [query] : buildKeyQueries(query, entries);
+
+  const snapshots = await pMap(queries, (keyQuery) => keyQuery.select(...INDEX_FIELDS).get(), {
+    concurrency: QUERY_CONCURRENCY,
+  });
+  const listings = snapshots.flatMap(({ docs }) => docs.map(readSnapshot));
+  return {
+    listings: new Map(listings.map((listing) => [listing.id, listing])),
+    readTime: countSnapshot.readTime,
+  };
+}
+
+/** Returns `index` with the listings written since it was read. `soldCount` keeps its first value. */
+export async function refreshListingIndex(context, index) {
+  // A change stamp has millisecond precision.
+  const changedSince = Timestamp.fromMillis(index.readTime.toMillis());
+  const { docs, readTime } = await getStoreQuery(context)
+    .where('changedAt', '>=', changedSince)
+    .select(...INDEX_FIELDS)
+    .get();
+
+  const listings = new Map(index.listings);
+  for (const listing of docs.map(readSnapshot)) {
+    const { soldCount } = listings.get(listing.id) ?? listing;
+    listings.set(listing.id, { ...listing, soldCount });
+  }
+  return { listings, readTime };
+}
