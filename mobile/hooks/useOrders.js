@@ -28,13 +28,24 @@ const sortParcels = (parcels) =>
 const sortRefunds = (refunds) =>
   [...refunds].sort((first, second) => first.createdAt - second.createdAt);
 
+/** Live queries for an order's `parcels` and `refunds`. Idle without `buyerId`. */
+export function useOrderParts(buyerId, orderId) {
+  return {
+    parcels: useLiveList(buyerId && describeOrderParcels(buyerId, orderId), {
+      select: sortParcels,
+    }),
+    refunds: useLiveList(buyerId && describeOrderRefunds(buyerId, orderId), {
+      select: sortRefunds,
+    }),
+  };
+}
+
 /** A live query for the buyer's `{ order, parcels, refunds }`. */
 export function useOrderDetail(orderId) {
   const { uid } = useAccount();
   return combineQueries({
     order: useLiveDocument('orders', orderId),
-    parcels: useLiveList(uid && describeOrderParcels(uid, orderId), { select: sortParcels }),
-    refunds: useLiveList(uid && describeOrderRefunds(uid, orderId), { select: sortRefunds }),
+    ...useOrderParts(uid, orderId),
   });
 }
 

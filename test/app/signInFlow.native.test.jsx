@@ -70,7 +70,7 @@ async function completeSignIn(profileFields) {
 beforeEach(() => {
   onSlash.mockClear();
   applyUid(null);
-  primeShopConfig({ serverTime: Date.now(), signInMethods: ['phone', 'email'] });
+  primeShopConfig({ serverTime: Date.now(), settings: {}, signInMethods: ['phone', 'email'] });
   requestCode.mockResolvedValue({
     challengeId: 'challenge-1',
     contact: PROFILE.phone,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useExitSignIn } from '../../hooks/useExitSignIn';
 import { useShopConfig } from '../../hooks/useShopConfig';
+import LegalLinks from '../help/LegalLinks';
 import Button from '../ui/Button';
 import QueryView from '../ui/QueryView';
 import AuthScreen from './AuthScreen';
@@ -31,6 +32,7 @@ export default function SignInScreen() {
       <QueryView query={shopConfig}>
         {({ signInMethods }) => <SignInForm signInMethods={signInMethods} />}
       </QueryView>
+      {shopConfig.data && <LegalLinks settings={shopConfig.data.settings} />}
     </AuthScreen>
   );
 }

@@ -1,9 +1,3 @@
-import { useTranslation } from 'react-i18next';
+import { createLazyScreen } from '../../../components/app/createLazyScreen';
 
-import Header from '../../../components/ui/Header';
-import Screen from '../../../components/ui/Screen';
-
-export default function SettingsRoute() {
-  const { t } = useTranslation();
-  return <Screen header={<Header large title={t('tabs.settings')} />} />;
-}
+export default createLazyScreen(() => import('../../../components/shopSettings/SettingsScreen'));

@@ -1,0 +1,3 @@
+import { createLazyScreen } from '../../components/app/createLazyScreen';
+
+export default createLazyScreen(() => import('../../components/accountModeration/AccountsScreen'));

@@ -1,0 +1,5 @@
+import { createLazyScreen } from '../../../components/app/createLazyScreen';
+
+export default createLazyScreen(
+  () => import('../../../components/orderAdministration/AdminOrderScreen'),
+);
