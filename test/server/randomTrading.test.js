@@ -33,6 +33,8 @@ const EXPECTED_REFUSALS = [
   'tooManySlashes',
   'tooManyCuts',
   'soldOut',
+  'notEnoughStock',
+  'orderShipped',
 ];
 
 const itemArbitrary = fc.record({

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDayAndMonth } from '../../lib/dates';
 import AmountStatus from '../payouts/AmountStatus';
 import Avatar from '../ui/Avatar';
 import ListItem from '../ui/ListItem';
@@ -19,7 +20,10 @@ export default function CommissionRow({ commission }) {
     <ListItem
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={t(`earn.stage.${getStage(commission)}`, { confirmAt })}
+      subtitle={t(`earn.stage.${getStage(commission)}`, {
+        confirmAt,
+        day: confirmAt && formatDayAndMonth(confirmAt),
+      })}
       trailing={<AmountStatus amount={amount} status={status} />}
     />
   );

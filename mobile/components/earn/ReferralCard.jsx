@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useShareLink } from '../../hooks/useShareLink';
 import Button from '../ui/Button';
@@ -14,8 +15,8 @@ export default function ReferralCard({ referralCode, referralCount }) {
   const link = getReferralLink();
   return (
     <Card gap="xs">
-      <Row wrap justify="space-between">
-        <Column>
+      <Row wrap>
+        <Column style={styles.grow}>
           <Text variant="caption" color="secondary">
             {t('earn.code')}
           </Text>
@@ -23,7 +24,13 @@ export default function ReferralCard({ referralCode, referralCount }) {
             {referralCode}
           </Text>
         </Column>
-        <Button size="small" icon="share-social" label={t('earn.invite')} onPress={shareReferral} />
+        <Button
+          size="small"
+          icon="share-social"
+          label={t('earn.invite')}
+          onPress={shareReferral}
+          style={styles.grow}
+        />
       </Row>
       <Row>
         <Column flex>
@@ -41,3 +48,7 @@ export default function ReferralCard({ referralCode, referralCount }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+});

@@ -1,3 +1,4 @@
+import { getDebtAmount } from '@fyeka/domain/payouts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +16,7 @@ export default function SettlePayoutSheet({ payout, onClose }) {
   // Live, because the operator must see a warning before sending the money, not on recording it.
   const livePayout = useLiveDocument('payouts', payout.id).data ?? payout;
   const store = useLiveDocument('stores', payout.storeId).data;
+  const debt = getDebtAmount(useLiveDocument('storeBalances', payout.storeId).data);
   const payee = useLiveDocument('profiles', payout.profileId).data;
 
   const blockerKey =
@@ -34,6 +36,13 @@ export default function SettlePayoutSheet({ payout, onClose }) {
       onClose={onClose}
     >
       {blockerKey && <Notice tone="danger" icon="alert-circle-outline" message={t(blockerKey)} />}
+      {debt > 0 && (
+        <Notice
+          tone="waiting"
+          icon="warning-outline"
+          message={t('queues.payouts.debt', { debt })}
+        />
+      )}
       {payee?.blocked && (
         <Notice tone="waiting" icon="warning-outline" message={t('queues.payouts.blocked')} />
       )}
@@ -45,7 +54,11 @@ export default function SettlePayoutSheet({ payout, onClose }) {
         />
       )}
       {isFailureVisible && (
-        <FailPayoutSheet payout={payout} onClose={() => setIsFailureVisible(false)} onRecorded={onClose} />
+        <FailPayoutSheet
+          payout={payout}
+          onClose={() => setIsFailureVisible(false)}
+          onRecorded={onClose}
+        />
       )}
     </SettleSheet>
   );

@@ -8,6 +8,7 @@ import { useStoreListings } from '../../hooks/useListings';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import HideListingSheet from '../listings/HideListingSheet';
 import ModeratedListingCard from '../listings/ModeratedListingCard';
+import StoreBalanceCard from '../sellerMoney/StoreBalanceCard';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
 import PagedList from '../ui/PagedList';
@@ -27,6 +28,7 @@ function StoreReview({ store }) {
   const header = (
     <>
       <StoreReviewCard store={store} />
+      {store.status !== 'pending' && <StoreBalanceCard store={store} />}
       <SectionHeader title={t('tabs.listings')} />
       {store.status !== 'pending' && (
         <SearchField
