@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { HOUR_MS } from '@fyeka/domain/time';
 import { assertFields, assertRefused, countOutcomes } from '../support/assertions.js';
+import { uploadPhoto } from '../support/photos.js';
 import { createReturnScenario } from '../support/returnScenario.js';
 import { createTestShop } from '../support/shop.js';
 
@@ -83,6 +84,15 @@ describe('a return request', { concurrency: true }, () => {
     for (const [fields, reason] of invalidInputs) {
       await assertRefused(shop.requestReturn(parcelId, fields), reason);
     }
+  });
+
+  test("takes only the buyer's own private photos", async () => {
+    const { shop, buyer, seller, parcelId } = await createScenario();
+    const [ownUrl, otherUrl] = await Promise.all(
+      [buyer, seller].map((account) => uploadPhoto(shop, account, { purpose: 'return' })),
+    );
+    await assertRefused(shop.requestReturn(parcelId, { photos: [otherUrl] }), 'photoNotAccepted');
+    assertFields(await shop.requestReturn(parcelId, { photos: [ownUrl] }), { photos: [ownUrl] });
   });
 
   test('is not found by another shopper or another store', async () => {
