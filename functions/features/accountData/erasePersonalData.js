@@ -4,6 +4,14 @@ import { listErasureSteps } from './erasureSteps.js';
 
 const CONCURRENT_WRITE_COUNT = 10;
 
+async function deleteAuthUser(auth, uid) {
+  try {
+    await auth.deleteUser(uid);
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') throw error;
+  }
+}
+
 // The parent is deleted last, so that a resumed erasure still finds its subcollections.
 async function deleteDocumentTree({ db }, path) {
   for (const collection of await db.doc(path).listCollections()) {
@@ -27,7 +35,8 @@ function runErasureStep(context, { query, getChanges }) {
 
 /** Runs every erasure step, and removes the `deletion` record if all succeed. Safe to repeat. */
 export async function erasePersonalData(context, deletion) {
-  const { db } = context;
+  const { auth, db } = context;
+  await deleteAuthUser(auth, deletion.id);
   await db.recursiveDelete(db.doc(`profiles/${deletion.id}`));
   await db.recursiveDelete(db.doc(`carts/${deletion.id}`));
 

@@ -1,4 +1,10 @@
-import { DAY_MS, getEndOfDate, getLocalDate, parseLocalDateTime } from '@fyeka/domain/time';
+import {
+  DAY_MS,
+  getEndOfDate,
+  getLocalDate,
+  getStartOfDay,
+  parseLocalDateTime,
+} from '@fyeka/domain/time';
 import pMap from 'p-map';
 import { getDocuments } from '../../core/documents.js';
 import { sumField } from './sumField.js';
