@@ -37,19 +37,21 @@ function usePushRegistration(isPermitted) {
 /** Calls `onItem` for each unread inbox item that arrives after the account's first snapshot. */
 function useNewInboxItems(onItem) {
   const items = useUnreadDocuments('inbox');
-  const latestCreatedAt = useRef(null);
+  const history = useRef(null);
   const handleItem = useEffectEvent(onItem);
 
   useEffect(() => {
     if (!items) {
-      latestCreatedAt.current = null;
+      history.current = null;
       return;
     }
-    const previousCreatedAt = latestCreatedAt.current;
-    latestCreatedAt.current = Math.max(previousCreatedAt ?? 0, items[0]?.createdAt ?? 0);
-    if (previousCreatedAt === null) return;
+    history.current ??= { baselineAt: items[0]?.createdAt ?? 0, seenKeys: new Set() };
+    const { baselineAt, seenKeys } = history.current;
     for (const item of items) {
-      if (item.createdAt > previousCreatedAt) handleItem(item);
+      // A thread's item keeps its id when a new message replaces it.
+      const key = `${item.id}:${item.createdAt}`;
+      if (item.createdAt > baselineAt && !seenKeys.has(key)) handleItem(item);
+      seenKeys.add(key);
     }
   }, [items]);
 }

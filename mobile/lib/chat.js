@@ -1,5 +1,8 @@
+import { getLocalTime, getStartOfDay } from '@fyeka/domain/time';
 import { t } from 'i18next';
 
+import { getServerTime } from './clock';
+import { formatDay } from './dates';
 import { resolveMediaUrl } from './mediaUrls';
 import { callServer } from './server';
 
@@ -49,4 +52,10 @@ export function getOtherParticipant(thread, uid) {
   return uid === thread.shopperId
     ? { isStore: true, name: thread.storeName, picture: resolveMediaUrl(thread.storeLogo) }
     : { isStore: false, name: thread.shopperName || t('chat.customer') };
+}
+
+/** The clock time of a `timestamp` today, or else its day. Both fit beside a message preview. */
+export function formatThreadTime(timestamp) {
+  const isToday = timestamp >= getStartOfDay(getServerTime());
+  return isToday ? getLocalTime(timestamp) : formatDay(timestamp);
 }

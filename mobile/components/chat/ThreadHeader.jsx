@@ -13,7 +13,7 @@ import Notice from '../ui/Notice';
 import Sheet from '../ui/Sheet';
 import ProductLink from './ProductLink';
 
-/** The product that the next message will carry. Its page is cached, as the shopper came from it. */
+/** The product that the next message will carry. The shopper came from its page, now cached. */
 function PendingProductLink({ productId }) {
   const { t } = useTranslation();
   const product = useProductPage(productId).data?.product;

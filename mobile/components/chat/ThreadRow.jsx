@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SIZES } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
-import { getOtherParticipant } from '../../lib/chat';
-import { formatTimeAgo } from '../../lib/dates';
+import { formatThreadTime, getOtherParticipant } from '../../lib/chat';
 import Avatar from '../ui/Avatar';
 import Badge from '../ui/Badge';
 import Column from '../ui/Column';
@@ -19,7 +18,7 @@ export default function ThreadRow({ thread, onPress }) {
   const { name, picture } = getOtherParticipant(thread, uid);
   const { senderId, text } = thread.lastMessage;
   const preview = senderId === uid ? t('chat.ownPreview', { text }) : text;
-  const time = formatTimeAgo(thread.lastMessageAt);
+  const time = formatThreadTime(thread.lastMessageAt);
   const unreadCount = getUnreadCount(thread, uid);
   const unreadLabel = unreadCount > 0 && t('chat.unreadCount', { count: unreadCount });
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADIUS } from '../../constants/theme';
 import { formatTimeAgo } from '../../lib/dates';
 import ListItem from '../ui/ListItem';
+import Text from '../ui/Text';
 
 const DOT_SIZE = 10;
 
@@ -25,7 +26,12 @@ export default function InboxRow({ item, onPress }) {
       icon={icon}
       tone={item.read ? 'neutral' : tone}
       title={title}
-      subtitle={`${body}\n${time}`}
+      subtitle={
+        <>
+          <Text variant="caption">{body}</Text>
+          {`\n${time}`}
+        </>
+      }
       chevron={false}
       label={[!item.read && t('inbox.unread'), title, body, time].filter(Boolean).join(', ')}
       trailing={<View style={[styles.dot, !item.read && styles.unreadDot]} />}

@@ -19,7 +19,6 @@ export default function ReviewCard({ review, ...props }) {
         leading={<Avatar name={name} />}
         title={name}
         subtitle={formatDate(createdAt)}
-        trailing={<Stars value={stars} />}
         action={
           <ReportButton
             key={id}
@@ -31,6 +30,7 @@ export default function ReviewCard({ review, ...props }) {
           />
         }
       />
+      <Stars value={stars} />
       {text ? <Text>{text}</Text> : null}
     </Card>
   );
