@@ -5,6 +5,8 @@ export const DEFAULT_CONFIG = {
   region: 'africa-south1',
   // Cloud Scheduler is not offered in africa-south1.
   scheduleRegion: 'europe-west1',
+  // Per function. A new project's CPU quota can be too low for Cloud Run's default of 100.
+  maxInstances: 10,
   // Secret Manager secrets that every function can read.
   secretNames: [],
   // Base URL of the HTTP functions.
@@ -31,27 +33,45 @@ function splitList(text = '') {
   return text.split(/[\s,]+/).filter(Boolean);
 }
 
+export function readInteger(env, name, defaultValue) {
+  if (!env[name]) return defaultValue;
+  if (!/^\d+$/.test(env[name])) {
+    throw new Error(`${name} must be a non-negative integer, but is "${env[name]}".`);
+  }
+  return Number(env[name]);
+}
+
+function readUrl(env, name) {
+  if (!env[name]) return null;
+  if (!/^https?:\/\/[^/\s]+/.test(env[name])) {
+    throw new Error(`${name} must be an http or https URL, but is "${env[name]}".`);
+  }
+  return env[name].replace(/\/+$/, '');
+}
+
 /** Reads the production configuration from the environment variables in `env`. */
 export function readConfig(env) {
   const region = env.SERVER_REGION || DEFAULT_CONFIG.region;
   return {
-    hashSecret: env.HASH_SECRET,
+    // A secret that was read from a file ends in a newline; a typed one does not.
+    hashSecret: env.HASH_SECRET?.trim(),
     region,
     scheduleRegion: env.SCHEDULE_REGION || DEFAULT_CONFIG.scheduleRegion,
+    maxInstances: readInteger(env, 'MAX_INSTANCES', DEFAULT_CONFIG.maxInstances),
     secretNames: [
       'HASH_SECRET',
       ...(env.SMTP_USER ? ['SMTP_PASSWORD'] : []),
       ...splitList(env.PROVIDER_SECRETS),
     ],
     functionsUrl: `https://${region}-${env.GCLOUD_PROJECT}.cloudfunctions.net`,
-    linkBaseUrl: env.LINK_BASE_URL || null,
-    webAppUrl: env.WEB_APP_URL || null,
-    androidAppUrl: env.ANDROID_APP_URL || null,
-    iosAppUrl: env.IOS_APP_URL || null,
+    linkBaseUrl: readUrl(env, 'LINK_BASE_URL'),
+    webAppUrl: readUrl(env, 'WEB_APP_URL'),
+    androidAppUrl: readUrl(env, 'ANDROID_APP_URL'),
+    iosAppUrl: readUrl(env, 'IOS_APP_URL'),
     applicationId: env.APPLICATION_ID || DEFAULT_CONFIG.applicationId,
     androidCertFingerprints: splitList(env.ANDROID_CERT_FINGERPRINTS),
     appleTeamId: env.APPLE_TEAM_ID || null,
     mediaPrefixes: [...DEFAULT_CONFIG.mediaPrefixes, ...splitList(env.MEDIA_URL_PREFIXES)],
-    trustedProxyCount: Number(env.TRUSTED_PROXY_COUNT || 0),
+    trustedProxyCount: readInteger(env, 'TRUSTED_PROXY_COUNT', DEFAULT_CONFIG.trustedProxyCount),
   };
 }

@@ -1,4 +1,6 @@
 import { createRequire } from 'node:module';
+import { readInteger } from '../core/config.js';
+import { isDiscovery } from '../core/environment.js';
 import { REQUIRED_MEMBERS } from './interfaces.js';
 import { createSmtpMailService } from './smtpMailService.js';
 
@@ -21,6 +23,8 @@ function loadProvider(env, settingName, interfaceName) {
   if (typeof providerModule.createProvider !== 'function') {
     throw new Error(`${description}, which does not export createProvider(env).`);
   }
+  // createProvider may need secrets, which discovery lacks.
+  if (isDiscovery(env)) return undefined;
 
   const provider = providerModule.createProvider(env);
   for (const [member, type] of Object.entries(REQUIRED_MEMBERS[interfaceName])) {
@@ -36,9 +40,9 @@ function loadMailService(env) {
   if (!env.SMTP_FROM) throw new Error('SMTP_HOST is set, so SMTP_FROM must be set too.');
   return createSmtpMailService({
     host: env.SMTP_HOST,
-    port: Number(env.SMTP_PORT || DEFAULT_SMTP_PORT),
+    port: readInteger(env, 'SMTP_PORT', DEFAULT_SMTP_PORT),
     user: env.SMTP_USER,
-    password: env.SMTP_PASSWORD,
+    password: env.SMTP_PASSWORD?.trim(),
     from: env.SMTP_FROM,
   });
 }

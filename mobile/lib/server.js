@@ -1,3 +1,4 @@
+import { getCallPath } from '@fyeka/domain/callPaths';
 import { httpsCallableFromURL } from 'firebase/functions';
 
 import { recheckConnection } from './connection';
@@ -32,7 +33,7 @@ function waitBeforeRetry(attempt) {
  * `unavailable` means that the call changed nothing, so it is retried with the same `input`.
  */
 export async function callServer(name, input = {}, { timeoutMs } = {}) {
-  const url = `${getRuntime().functionsUrl}/${name}`;
+  const url = `${getRuntime().functionsUrl}${getCallPath(name)}`;
   const callable = httpsCallableFromURL(getFirebase().functions, url, { timeout: timeoutMs });
   // The SDK encodes undefined as null, which the server's schemas refuse. JSON omits it.
   const payload = JSON.parse(JSON.stringify(input));
