@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -14,8 +15,15 @@ const INTERNAL_EMULATORS = ['hub', 'logging', 'eventarc', 'tasks'];
 
 // The CLI prefixes the functions' own output with ">", and its warnings with "⚠" or "⬢".
 const SERVER_OUTPUT_PATTERN = /^(>|[⚠⬢]\s+(functions|firestore)|Error)/;
+// A request during a reload starts a second runtime, which works without the inspector's port.
 const IGNORED_OUTPUT_PATTERN =
-  /Callable request verification passed|Debugger (listening|ending)|For help, see|requested "node" version/;
+  /Callable request verification passed|Starting inspector on|Debugger (listening|ending)|For help, see|requested "node" version/;
+
+const LOAD_END_PATTERN =
+  /The server has loaded|Failed to (load function definition|start functions)/;
+
+/** Emits `loadEnd` each time the Functions emulator has loaded dev/server, or failed to. */
+export const emulatorEvents = new EventEmitter();
 
 /** Returns the config file for `basePort`, generating one unless the committed file fits. */
 async function prepareConfigFile(basePort, isLan) {
@@ -38,7 +46,8 @@ async function prepareConfigFile(basePort, isLan) {
   return configPath;
 }
 
-function printServerOutput(line) {
+function handleServerOutput(line) {
+  if (LOAD_END_PATTERN.test(line)) emulatorEvents.emit('loadEnd');
   if (SERVER_OUTPUT_PATTERN.test(line) && !IGNORED_OUTPUT_PATTERN.test(line)) {
     console.log(`[server] ${line.replace(/^>\s{1,2}/, '')}`);
   }
@@ -81,10 +90,13 @@ export async function startEmulators({ basePort, withFunctions, dataDirectory, i
       npm_config_offline: 'true',
       npm_config_cache: temporaryDirectory,
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      // Discovery through a file. The default polls, without pause, a server on a random port from
+      // 8000 to 9000, which can be one of ours.
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
       FYEKA_BASE_PORT: String(basePort),
       ...env,
     },
     readyPattern: /All emulators ready/,
-    onLine: printServerOutput,
+    onLine: handleServerOutput,
   });
 }

@@ -1,8 +1,9 @@
 import path from 'node:path';
+import { execa } from 'execa';
 import { getPorts } from '../ports.js';
 import { LOOPBACK_HOST } from '../project.js';
 import { CommandError, ROOT_DIRECTORY } from './environment.js';
-import { assertPortsFree, spawnProcess, startServerProcess } from './processes.js';
+import { assertPortsFree, startServerProcess } from './processes.js';
 
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/app');
 
@@ -46,12 +47,19 @@ export async function startExpo({ basePort, host }) {
   });
 }
 
+/** Runs `expo export` with `args` in the Expo project at `projectDirectory`. */
+export async function exportProject(projectDirectory, args) {
+  const result = await execa('expo', ['export', ...args, ...getWorkerArguments()], {
+    cwd: projectDirectory,
+    preferLocal: true,
+    env: EXPO_ENV,
+    all: true,
+    reject: false,
+  });
+  if (result.failed) throw new CommandError(`${result.all}\n\nThe export failed.`);
+}
+
 /** Writes a production-mode web build of dev/app to `outputDirectory`. */
-export async function exportWebApp(outputDirectory) {
-  const result = await spawnProcess(
-    'expo',
-    ['export', '--platform', 'web', '--output-dir', outputDirectory, ...getWorkerArguments()],
-    { cwd: APP_DIRECTORY, env: EXPO_ENV, all: true },
-  );
-  if (result.failed) throw new CommandError(`${result.all}\n\nThe web export failed.`);
+export function exportWebApp(outputDirectory) {
+  return exportProject(APP_DIRECTORY, ['--platform', 'web', '--output-dir', outputDirectory]);
 }

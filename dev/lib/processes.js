@@ -9,6 +9,16 @@ import { CommandError, ROOT_DIRECTORY } from './environment.js';
 const STOP_TIMEOUT_MS = 60_000;
 const RECENT_LINE_COUNT = 30;
 
+/** Stops the children that a subprocess left, such as a server that was reloading at its exit. */
+function killProcessGroup(groupId) {
+  try {
+    process.kill(-groupId, 'SIGKILL');
+  } catch (error) {
+    const isGroupEmpty = ['ESRCH', 'EPERM'].includes(error.code);
+    if (!isGroupEmpty) throw error;
+  }
+}
+
 /** Spawns a subprocess that is stopped when the command exits. Its promise never rejects. */
 export function spawnProcess(file, args, options = {}) {
   const subprocess = execa(file, args, {
@@ -28,6 +38,7 @@ export function spawnProcess(file, args, options = {}) {
     subprocess.kill();
     await subprocess;
   });
+  subprocess.once('exit', () => killProcessGroup(subprocess.pid));
   return subprocess;
 }
 

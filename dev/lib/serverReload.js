@@ -1,25 +1,47 @@
+import { once } from 'node:events';
 import { stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { watch } from 'chokidar';
 import { getUrls } from '../project.js';
+import { emulatorEvents } from './emulators.js';
 import { CommandError, ROOT_DIRECTORY } from './environment.js';
 
 const ENTRY_PATH = path.join(ROOT_DIRECTORY, 'dev/server/index.cjs');
 const POLL_INTERVAL_MS = 1000;
 const RELOAD_TIMEOUT_MS = 60_000;
 
-/** The Functions emulator watches only dev/server, so a change in functions/ touches its entry. */
+/** The Functions emulator watches only dev/server, so touching its entry reloads functions/ too. */
+async function reloadServer() {
+  const loadEnd = once(emulatorEvents, 'loadEnd');
+  await utimes(ENTRY_PATH, new Date(), new Date());
+  await Promise.race([loadEnd, sleep(RELOAD_TIMEOUT_MS)]);
+}
+
+/**
+ * Reloads the server after each change in functions/, one reload at a time. An overlapping reload
+ * kills the runtime that is starting, and the emulator never answers the request that waits for it.
+ */
 export function reloadServerOnChange() {
+  let lastReload = Promise.resolve();
+  let isReloadQueued = false;
   const watcher = watch(path.join(ROOT_DIRECTORY, 'functions'), {
     ignored: /node_modules/,
     ignoreInitial: true,
   });
-  watcher.on('all', () => utimes(ENTRY_PATH, new Date(), new Date()));
+  watcher.on('all', () => {
+    if (isReloadQueued) return;
+    isReloadQueued = true;
+    lastReload = lastReload.then(() => {
+      isReloadQueued = false;
+      return reloadServer();
+    });
+  });
 }
 
 async function isServerCurrent(basePort) {
-  const response = await fetch(`${getUrls(basePort).desk}/status`);
+  const signal = AbortSignal.timeout(RELOAD_TIMEOUT_MS);
+  const response = await fetch(`${getUrls(basePort).desk}/status`, { signal });
   return response.ok && (await response.json()).startedAt > (await stat(ENTRY_PATH)).mtimeMs;
 }
 
