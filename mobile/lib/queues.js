@@ -50,7 +50,7 @@ export const QUEUES = {
   },
 };
 
-function describeQueue(name) {
+export function describeQueue(name) {
   const { collection, getFilters, sortField = 'createdAt' } = QUEUES[name];
   return { collection, where: getFilters(getServerTime()), orderBy: [[sortField, 'asc']] };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { initializeApp } from 'firebase-admin/app';
 import { createServer } from '../../functions/server.js';
 import { createEndpointClient } from './endpointClient.js';
+import { createProjectId } from './projectIds.js';
 import { CALLBACK_HEADERS, createTestServices } from './services.js';
 import { createShopDriver } from './shopDriver.js';
 
@@ -10,7 +11,7 @@ import { createShopDriver } from './shopDriver.js';
  * Runs the real handlers in this process, on the emulators, in an empty project of their own.
  * Shops with the same `projectId` and `services` act as instances of one deployment.
  */
-export function createTestShop({ projectId = `demo-${randomUUID()}`, services, config } = {}) {
+export function createTestShop({ projectId = createProjectId(), services, config } = {}) {
   const server = createServer({
     app: initializeApp({ projectId }, randomUUID()),
     services: { ...createTestServices(), ...services },
