@@ -38,6 +38,8 @@ export function createDevServer({ app, log = () => {} }) {
       hashSecret: 'dev-hash-secret-that-protects-nothing',
       functionsUrl: publicUrls.functions,
       webAppUrl: publicUrls.app,
+      // The demo steps queue many calls on the emulator, and do not retry `busy`.
+      queueTimeoutMs: 120_000,
       // 'file://' admits the URLs of the app's local MediaStore.
       mediaPrefixes: ['/media/', 'file://'],
     },

@@ -1,50 +1,33 @@
-import { FieldValue } from 'firebase-admin/firestore';
-import { readSnapshot } from './documents.js';
 import { createRefusal } from './refusal.js';
 
-// Every write to these collections sets `changedAt`, by which the search index catches up.
-const CHANGE_STAMPED_PATH = /^(products|stores)\/[^/]+$/;
-
-function addAmounts(document, amounts) {
-  const sums = Object.entries(amounts).map(([field, amount]) => [
-    field,
-    (document?.[field] ?? 0) + amount,
-  ]);
-  return { ...document, ...Object.fromEntries(sums) };
-}
-
-function getIdFromPath(path) {
-  return path.split('/').at(-1);
-}
-
 /**
- * A Firestore transaction that addresses documents by path and buffers its writes.
- * Reads may follow writes and see them, so steps such as stock, ledger and inbox compose freely.
+ * One request's view of a Firestore transaction. It addresses documents by path and buffers its
+ * writes. Reads may follow writes and see them, so steps such as stock, ledger and inbox compose.
  */
 export class BufferedTransaction {
-  #firestoreTransaction;
-  #storedDocuments = new Map();
-  #writes = new Map();
-  #increments = new Map();
+  #reader;
+  #writeBuffer;
+  #canGroup;
+  readPaths = new Set();
   afterCommitTasks = [];
 
-  constructor(context, firestoreTransaction) {
+  constructor(context, { reader, writeBuffer, canGroup }) {
     this.context = context;
     this.now = context.now;
-    this.#firestoreTransaction = firestoreTransaction;
+    this.#reader = reader;
+    this.#writeBuffer = writeBuffer;
+    this.#canGroup = canGroup;
   }
 
   get hasWrites() {
-    return this.#writes.size + this.#increments.size > 0;
+    return this.#writeBuffer.hasOwnWrites;
   }
 
   /** Reads `paths` in at most one round trip. A missing document gives null at its index. */
   async getAll(paths) {
-    const unreadPaths = [...new Set(paths)].filter((path) => !this.#isKnown(path));
-    if (unreadPaths.length > 0) {
-      const references = unreadPaths.map((path) => this.context.db.doc(path));
-      this.#storeSnapshots(await this.#firestoreTransaction.getAll(...references));
-    }
+    const storedPaths = paths.filter((path) => !this.#writeBuffer.isReplaced(path));
+    for (const path of storedPaths) this.readPaths.add(path);
+    await this.#reader.loadPaths(storedPaths);
     return paths.map((path) => this.#getCurrentDocument(path));
   }
 
@@ -62,33 +45,36 @@ export class BufferedTransaction {
 
   /** Runs `query` against stored data: buffered writes do not change which documents match. */
   async list(query) {
-    const { docs } = await this.#firestoreTransaction.get(query);
-    this.#storeSnapshots(docs);
-    return docs.map((snapshot) => this.#getCurrentDocument(snapshot.ref.path));
+    if (this.#canGroup) {
+      throw new Error(
+        "A transaction with canGroup cannot query: it would miss its group's writes.",
+      );
+    }
+    const paths = await this.#reader.loadQuery(query);
+    return paths.map((path) => this.#getCurrentDocument(path));
   }
 
   /** Creates a document, adding its `id`. The commit fails if `path` exists. */
   create(path, data) {
-    return this.#replace('create', path, data);
+    return this.#writeBuffer.replace('create', path, data);
   }
 
   set(path, data) {
-    return this.#replace('set', path, data);
+    return this.#writeBuffer.replace('set', path, data);
   }
 
   /** Replaces the top-level fields in `changes`. */
   update(path, changes) {
-    const { operation = 'update', data } = this.#writes.get(path) ?? {};
-    this.#writes.set(path, { operation, data: { ...data, ...changes } });
+    this.#writeBuffer.update(path, changes);
   }
 
   /** Adds `amounts` to numeric fields without reading the document, creating it if needed. */
   increment(path, amounts) {
-    this.#increments.set(path, addAmounts(this.#increments.get(path), amounts));
+    this.#writeBuffer.increment(path, amounts);
   }
 
   delete(path) {
-    this.#writes.set(path, { operation: 'delete', data: null });
+    this.#writeBuffer.replace('delete', path, null);
   }
 
   /** Schedules a provider call. Its failure is logged and does not fail the request. */
@@ -96,45 +82,7 @@ export class BufferedTransaction {
     this.afterCommitTasks.push(task);
   }
 
-  flushWrites() {
-    const { db } = this.context;
-    for (const [path, { operation, data }] of this.#writes) {
-      const stamp = CHANGE_STAMPED_PATH.test(path) && { changedAt: FieldValue.serverTimestamp() };
-      if (operation === 'delete') this.#firestoreTransaction.delete(db.doc(path));
-      else this.#firestoreTransaction[operation](db.doc(path), { ...data, ...stamp });
-    }
-    for (const [path, amounts] of this.#increments) {
-      const data = { id: getIdFromPath(path) };
-      for (const [field, amount] of Object.entries(amounts)) {
-        data[field] = FieldValue.increment(amount);
-      }
-      this.#firestoreTransaction.set(db.doc(path), data, { merge: true });
-    }
-  }
-
-  #replace(operation, path, data) {
-    const document = { ...data, id: getIdFromPath(path) };
-    this.#writes.set(path, { operation, data: document });
-    return document;
-  }
-
-  #isKnown(path) {
-    const write = this.#writes.get(path);
-    return this.#storedDocuments.has(path) || (write && write.operation !== 'update');
-  }
-
-  #storeSnapshots(snapshots) {
-    for (const snapshot of snapshots) {
-      this.#storedDocuments.set(snapshot.ref.path, readSnapshot(snapshot));
-    }
-  }
-
   #getCurrentDocument(path) {
-    let document = this.#storedDocuments.get(path);
-    const write = this.#writes.get(path);
-    if (write)
-      document = write.operation === 'update' ? { ...document, ...write.data } : write.data;
-    const amounts = this.#increments.get(path);
-    return amounts ? { ...addAmounts(document, amounts), id: getIdFromPath(path) } : document;
+    return this.#writeBuffer.applyChanges(path, this.#reader.getLoadedDocument(path));
   }
 }

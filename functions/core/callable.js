@@ -11,6 +11,9 @@ import { parseInput } from './schemas.js';
  * @property {object} [options] Cloud Functions options, such as `memory`.
  */
 
+/** Keeps a burst on few instances: requests in one instance share commits, and instances contend. */
+export const BURST_OPTIONS = { concurrency: 500, memory: '1GiB' };
+
 export function isOperator(profile) {
   return profile.roles.includes('admin');
 }

@@ -25,6 +25,8 @@ export const DEFAULT_CONFIG = {
   // Accepted prefixes of photo URLs; '/media/' is the built-in store.
   mediaPrefixes: ['/media/'],
   providerTimeoutMs: 10_000,
+  // How long a transaction may wait for others on the same documents before it is refused.
+  queueTimeoutMs: 8000,
   // Proxies between the client and Google's front end, such as a CDN.
   trustedProxyCount: 0,
 };

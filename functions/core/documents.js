@@ -1,17 +1,28 @@
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
+import { createBatchedReader } from './batchedReader.js';
 
 const JOB_PAGE_SIZE = 100;
+
+const batchedReadersByDatabase = new WeakMap();
+
+function getBatchedReader(db) {
+  if (!batchedReadersByDatabase.has(db)) {
+    const getAll = (references) => db.getAll(...references);
+    batchedReadersByDatabase.set(db, createBatchedReader(getAll));
+  }
+  return batchedReadersByDatabase.get(db);
+}
 
 /** Returns the data of `snapshot` with its id, or null if the document does not exist. */
 export function readSnapshot(snapshot) {
   return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
 }
 
-/** Reads `paths` in one round trip. A missing document gives null at its index. */
+/** Reads `paths` in one round trip, shared with concurrent calls. A missing document is null. */
 export async function getDocuments(db, paths) {
-  if (paths.length === 0) return [];
-  const snapshots = await db.getAll(...paths.map((path) => db.doc(path)));
+  const readSnapshots = getBatchedReader(db);
+  const snapshots = await readSnapshots(paths.map((path) => db.doc(path)));
   return snapshots.map(readSnapshot);
 }
 

@@ -34,3 +34,8 @@ export async function consumeRateLimit(transaction, rateLimit) {
   const { path, endAt } = getWindow(transaction.context, rateLimit);
   transaction.set(path, { useCount: useCount + 1, deleteAt: new Date(endAt) });
 }
+
+/** Gives back a use of `rateLimit` that this request consumed. */
+export function releaseRateLimit(transaction, rateLimit) {
+  transaction.increment(getWindow(transaction.context, rateLimit).path, { useCount: -1 });
+}

@@ -8,6 +8,7 @@ const STATUS_CODES = {
   notFound: 'not-found',
   rateLimited: 'resource-exhausted',
   signInRequired: 'unauthenticated',
+  timeout: 'deadline-exceeded',
 };
 
 /**

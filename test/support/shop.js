@@ -15,7 +15,13 @@ export function createTestShop({ projectId = createProjectId(), services, config
   const server = createServer({
     app: initializeApp({ projectId }, randomUUID()),
     services: { ...createTestServices(), ...services },
-    config: { hashSecret: 'test-secret', linkBaseUrl: 'https://fyeka.test', ...config },
+    config: {
+      hashSecret: 'test-secret',
+      linkBaseUrl: 'https://fyeka.test',
+      // A slow machine must not turn a test's concurrent calls into `busy`.
+      queueTimeoutMs: 120_000,
+      ...config,
+    },
   });
   const fetchEndpoint = createEndpointClient(server);
 
@@ -29,5 +35,12 @@ export function createTestShop({ projectId = createProjectId(), services, config
   }
 
   const settlePayment = ({ id, amount }, status) => sendCallback(id, { status, amount });
-  return { ...createShopDriver(server, settlePayment), projectId, fetchEndpoint, sendCallback };
+  return {
+    ...createShopDriver(server, settlePayment),
+    projectId,
+    fetchEndpoint,
+    sendCallback,
+    /** Returns another server instance of this deployment, with a queue of its own. */
+    createInstance: () => createTestShop({ projectId, services: server.services, config }),
+  };
 }

@@ -15,7 +15,7 @@ import { describeTransferAwaited } from '../payments/notifications.js';
 import { recordMoneyReceived } from '../payments/paymentOutcome.js';
 import { getProductPaths, holdOrderStock } from '../stock/orderStock.js';
 import { findVoucherId } from '../voucherUses/findVoucherId.js';
-import { addVoucherUses } from '../voucherUses/voucherUses.js';
+import { addVoucherUses, getVoucherPaths } from '../voucherUses/voucherUses.js';
 import { getClosedRequestPath } from './closeOrderRequest.js';
 import { createOrderRecords } from './orderRecords.js';
 import { quoteOrder } from './quoteOrder.js';
@@ -41,6 +41,7 @@ async function createOrder(transaction, request) {
     // Prefetched for the steps below.
     getOpenOrderCountsPath(context.caller.id),
     ...getProductPaths(request.lines),
+    ...(request.voucherId ? getVoucherPaths(context, request.voucherId) : []),
   ]);
   if (existingOrder) return;
   if (closedRequest) throw createRefusal('orderNotPlaced');
@@ -75,6 +76,7 @@ export async function placeOrder(context, input) {
   if (voucherId) queueKeys.push(`vouchers/${voucherId}`);
 
   const request = { ...input, orderId, voucherId };
-  await runTransaction(context, (transaction) => createOrder(transaction, request), { queueKeys });
+  const work = (transaction) => createOrder(transaction, request);
+  await runTransaction(context, work, { queueKeys, canGroup: true });
   return { orderId };
 }

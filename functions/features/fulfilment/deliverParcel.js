@@ -30,7 +30,8 @@ async function deliverParcel(transaction, parcel) {
 
 export function markDelivered(context, { parcelId }) {
   const isAccessible = (parcel) => parcel.sellerId === context.caller.id;
-  return runParcelTransaction(context, { parcelId, isAccessible }, async (transaction, parcel) => {
+  const options = { parcelId, isAccessible, movesStock: false };
+  return runParcelTransaction(context, options, async (transaction, parcel) => {
     if (parcel.deliveredAt) return;
     await deliverParcel(transaction, parcel);
     notifyProfile(transaction, parcel.profileId, describeParcelDelivered(parcel));
@@ -39,7 +40,8 @@ export function markDelivered(context, { parcelId }) {
 
 export function confirmReceived(context, { parcelId }) {
   const isAccessible = (parcel) => parcel.profileId === context.caller.id;
-  return runParcelTransaction(context, { parcelId, isAccessible }, async (transaction, parcel) => {
+  const options = { parcelId, isAccessible, movesStock: false };
+  return runParcelTransaction(context, options, async (transaction, parcel) => {
     if (parcel.deliveredAt) return;
     await deliverParcel(transaction, parcel);
     notifyProfile(transaction, parcel.sellerId, describeReceiptConfirmed(parcel));

@@ -7,13 +7,18 @@ export function getVoucherUseIds({ config, caller }, voucherId) {
   return getContactHashes(config, caller).map((contactHash) => `${voucherId}_${contactHash}`);
 }
 
+/** Returns the path of the voucher, followed by those of the caller's use counters. */
+export function getVoucherPaths(context, voucherId) {
+  const usePaths = getVoucherUseIds(context, voucherId).map((id) => `voucherUses/${id}`);
+  return [`vouchers/${voucherId}`, ...usePaths];
+}
+
 /**
  * Returns the voucher, or refuses if the caller cannot use it now.
  * @param {(paths: string[]) => Promise<object[]>} getAll
  */
 export async function getUsableVoucher(context, getAll, voucherId) {
-  const usePaths = getVoucherUseIds(context, voucherId).map((id) => `voucherUses/${id}`);
-  const [voucher, ...uses] = await getAll([`vouchers/${voucherId}`, ...usePaths]);
+  const [voucher, ...uses] = await getAll(getVoucherPaths(context, voucherId));
   const useCount = Math.max(...uses.map((use) => use?.useCount ?? 0));
   const problem = findVoucherProblem(voucher, { useCount, now: context.now });
   throwIfProblem(problem, { field: 'voucherCode' });
