@@ -1,11 +1,15 @@
 import { once } from 'node:events';
 import express from 'express';
 
+/** Like Cloud Functions, parses a body of up to 32 MB and keeps its bytes in `rawBody`. */
+export const parseJsonBody = express.json({
+  limit: '32mb',
+  verify: (request, _response, rawBody) => Object.assign(request, { rawBody }),
+});
+
 async function listenOnLoopback(server) {
   const app = express();
-  // Cloud Functions parses the body and keeps its bytes in `rawBody`.
-  const keepRawBody = (request, _response, rawBody) => Object.assign(request, { rawBody });
-  app.use(express.json({ verify: keepRawBody }));
+  app.use(parseJsonBody);
   app.use('/:name', (request, response) =>
     server.handleRequest(request.params.name, request, response),
   );

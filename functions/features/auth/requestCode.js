@@ -6,9 +6,10 @@ import {
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@fyeka/domain/time';
 import * as logger from 'firebase-functions/logger';
 import { customAlphabet } from 'nanoid';
+import { TimeoutError } from 'p-timeout';
 import { generateId } from '../../core/ids.js';
 import { awaitProvider } from '../../core/providerCall.js';
-import { consumeRateLimit } from '../../core/rateLimit.js';
+import { consumeRateLimit, releaseRateLimit } from '../../core/rateLimit.js';
 import { createRefusal } from '../../core/refusal.js';
 import { getShopConfig } from '../../core/settings.js';
 import { runTransaction } from '../../core/transaction.js';
@@ -58,7 +59,24 @@ async function storeChallenge(transaction, { contact, challengeId, code, limits 
   return resendAt;
 }
 
-async function sendCode({ config, db, services }, contact, { subject, body }) {
+/** Lets the user ask again at once. An outage must not use up the allowances of the whole day. */
+function allowResend(context, contact, { mayBeDelivered }) {
+  const statePath = getSignInStatePath(context.config, contact);
+  const dailyLimits = getSendingLimits(context, contact).filter(
+    ({ windowMs }) => windowMs === DAY_MS,
+  );
+  const releasedLimits = mayBeDelivered ? [] : dailyLimits;
+
+  function resetLimits(transaction) {
+    transaction.update(statePath, { resendAt: 0 });
+    for (const limit of releasedLimits) releaseRateLimit(transaction, limit);
+  }
+  const queueKeys = [statePath, ...releasedLimits.map(({ key }) => key)];
+  return runTransaction(context, resetLimits, { queueKeys });
+}
+
+async function sendCode(context, contact, { subject, body }) {
+  const { config, services } = context;
   try {
     await awaitProvider(
       config,
@@ -68,7 +86,7 @@ async function sendCode({ config, db, services }, contact, { subject, body }) {
     );
   } catch (error) {
     logger.error(`Failed to send a sign-in code by ${contact.kind}.`, error);
-    await db.doc(getSignInStatePath(config, contact)).update({ resendAt: 0 });
+    await allowResend(context, contact, { mayBeDelivered: error instanceof TimeoutError });
     throw createRefusal('codeNotSent', { field: 'contact' });
   }
 }

@@ -7,12 +7,16 @@ import { runOrderTransaction } from '../orders/runOrderTransaction.js';
 import { GATEWAY_CONCURRENCY } from './checkPendingPayments.js';
 import { checkGatewayStatus } from './gatewayCalls.js';
 
-async function checkPendingAttempts(context, orderId) {
-  const query = context.db
-    .collection('payments')
-    .where('orderId', '==', orderId)
-    .where('status', '==', 'pending');
-  for (const payment of await listDocuments(query)) {
+// An attempt whose `start` threw is failed, but keeps `nextCheckAt`: the gateway may have accepted it.
+function isUnresolved({ status, nextCheckAt }) {
+  return status === 'pending' || nextCheckAt !== null;
+}
+
+async function checkUnresolvedAttempts(context, orderId) {
+  const attempts = await listDocuments(
+    context.db.collection('payments').where('orderId', '==', orderId),
+  );
+  async function checkAttempt(payment) {
     try {
       await checkGatewayStatus(context, payment);
     } catch (error) {
@@ -20,10 +24,11 @@ async function checkPendingAttempts(context, orderId) {
       logger.error(`PaymentGateway.status failed for payment ${payment.id}.`, error);
     }
   }
+  await Promise.all(attempts.filter(isUnresolved).map(checkAttempt));
 }
 
 async function cancelUnpaidOrder(context, { id: orderId, paymentMethod }) {
-  if (isGatewayMethod(paymentMethod)) await checkPendingAttempts(context, orderId);
+  if (isGatewayMethod(paymentMethod)) await checkUnresolvedAttempts(context, orderId);
   await runOrderTransaction(context, { orderId }, async (transaction) => {
     const { order, parcels } = await loadOrder(transaction, orderId);
     if (order.status !== 'placed') return;

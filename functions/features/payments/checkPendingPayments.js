@@ -27,8 +27,12 @@ function scheduleNextCheck(context, paymentId) {
 export function checkPendingPayments(context) {
   const query = context.db.collection('payments').where('nextCheckAt', '<=', context.now);
   async function checkPayment(payment) {
-    await scheduleNextCheck(context, payment.id);
-    await checkGatewayStatus(context, payment);
+    try {
+      await checkGatewayStatus(context, payment);
+    } finally {
+      // Only after the check, so that a run that dies leaves the payment due.
+      await scheduleNextCheck(context, payment.id);
+    }
   }
   return processDocuments(query, checkPayment, { concurrency: GATEWAY_CONCURRENCY });
 }

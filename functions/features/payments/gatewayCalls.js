@@ -4,7 +4,7 @@ import { TimeoutError } from 'p-timeout';
 import { awaitProvider } from '../../core/providerCall.js';
 import { runOrderTransaction } from '../orders/runOrderTransaction.js';
 import { recordMoneyReceived, recordPaymentFailure } from './paymentOutcome.js';
-import { gatewayResultSchema } from './schemas.js';
+import { gatewayResultSchema, gatewayStartSchema } from './schemas.js';
 
 const MAX_RAW_LENGTH = 20_000;
 
@@ -23,7 +23,8 @@ export async function applyGatewayResult(context, payment, gatewayResult) {
         raw: JSON.stringify(raw).slice(0, MAX_RAW_LENGTH),
       });
     }
-    transaction.update(`payments/${payment.id}`, { nextCheckAt: null });
+    const { nextCheckAt } = await transaction.get(`payments/${payment.id}`);
+    if (nextCheckAt !== null) transaction.update(`payments/${payment.id}`, { nextCheckAt: null });
   });
 }
 
@@ -40,8 +41,10 @@ async function handleStartError(context, payment, error) {
   // After a timeout the PIN prompt may still arrive: silence is pending, never failed.
   if (error instanceof TimeoutError) return;
   // `nextCheckAt` stays set, so money that arrives in spite of the error is still found.
-  await runOrderTransaction(context, { orderId: payment.orderId }, (transaction) =>
-    recordPaymentFailure(transaction, payment.id, 'notStarted'),
+  await runOrderTransaction(
+    context,
+    { orderId: payment.orderId, movesStock: false },
+    (transaction) => recordPaymentFailure(transaction, payment.id, 'notStarted'),
   );
 }
 
@@ -62,8 +65,9 @@ export async function startGatewayPayment(context, payment) {
     await handleStartError(context, payment, error);
     return;
   }
-  const { providerRef, redirectUrl = null } = started;
+  // A malformed answer throws here and leaves the payment pending, since it may have started.
+  const { providerRef, redirectUrl = null } = gatewayStartSchema.parse(started);
   // The operator's order search matches this form.
-  const providerRefKey = normalizeCode(String(providerRef));
+  const providerRefKey = normalizeCode(providerRef);
   await db.doc(`payments/${payment.id}`).update({ providerRef, providerRefKey, redirectUrl });
 }

@@ -1,3 +1,4 @@
+import { BURST_OPTIONS } from '../../core/callable.js';
 import { cancelUnpaidOrders } from './cancelUnpaidOrders.js';
 import { checkPendingPayments } from './checkPendingPayments.js';
 import { confirmBankTransfer } from './confirmBankTransfer.js';
@@ -15,7 +16,7 @@ export const callables = {
 };
 
 export const endpoints = {
-  paymentWebhook: { run: handlePaymentWebhook },
+  paymentWebhook: { run: handlePaymentWebhook, options: BURST_OPTIONS },
 };
 
 export const jobs = {

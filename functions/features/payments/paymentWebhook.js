@@ -1,6 +1,7 @@
+import { isGatewayMethod } from '@fyeka/domain/paymentMethods';
 import * as logger from 'firebase-functions/logger';
 import { createContext } from '../../core/context.js';
-import { getDocument } from '../../core/documents.js';
+import { getDocuments } from '../../core/documents.js';
 import { awaitProvider } from '../../core/providerCall.js';
 import { idSchema } from '../../core/schemas.js';
 import { applyGatewayResult, checkGatewayStatus } from './gatewayCalls.js';
@@ -14,20 +15,25 @@ async function authenticateCallback({ config, services }, request) {
   }
 }
 
-/** An error thrown here answers 500, which makes the provider send the callback again. */
+/** Answers 5xx unless the result is recorded, which makes the provider send the callback again. */
 export async function handlePaymentWebhook(dependencies, request, response) {
   if (!dependencies.services.gateway) return response.sendStatus(404);
   const callback = await authenticateCallback(dependencies, request);
   if (!callback) return response.sendStatus(401);
   if (!idSchema.safeParse(callback.reference).success) return response.sendStatus(404);
 
-  const [context, payment] = await Promise.all([
+  const [context, [payment]] = await Promise.all([
     createContext(dependencies),
-    getDocument(dependencies.db, `payments/${callback.reference}`),
+    getDocuments(dependencies.db, [`payments/${callback.reference}`]),
   ]);
-  if (!payment) return response.sendStatus(404);
+  if (!isGatewayMethod(payment?.method)) return response.sendStatus(404);
 
-  if (callback.result) await applyGatewayResult(context, payment, callback.result);
-  else await checkGatewayStatus(context, payment);
+  try {
+    if (callback.result) await applyGatewayResult(context, payment, callback.result);
+    else await checkGatewayStatus(context, payment);
+  } catch (error) {
+    logger.error(`Failed to apply the callback of payment ${payment.id}.`, error);
+    return response.sendStatus(error.code === 'unavailable' ? 503 : 500);
+  }
   return response.status(callback.reply?.status ?? 200).send(callback.reply?.body);
 }

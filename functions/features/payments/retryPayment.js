@@ -12,8 +12,9 @@ import { startGatewayPayment } from './gatewayCalls.js';
 export function retryPayment(context, { orderId, paymentMethod, payerPhone }) {
   const { caller, now } = context;
   const isAccessible = (order) => order.profileId === caller.id;
+  const options = { orderId, isAccessible, movesStock: false };
 
-  return runOrderTransaction(context, { orderId, isAccessible }, async (transaction) => {
+  return runOrderTransaction(context, options, async (transaction) => {
     const { order, payment: lastPayment } = await loadOrder(transaction, orderId);
     const awaitsPayment = order.status === 'placed' && now < order.paymentDeadline;
     if (!awaitsPayment || !isGatewayMethod(order.paymentMethod)) {
