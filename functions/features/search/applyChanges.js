@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@fyeka/domain/time';
 import { Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import { readSnapshot } from '../../core/documents.js';
 import { createEntry } from './SearchCatalog.js';
 
@@ -13,12 +14,22 @@ async function readChanges(collection, syncedAt, applyDocument) {
     .where('changedAt', '>', Timestamp.fromMillis(syncedAt - OVERLAP_MS))
     .orderBy('changedAt')
     .limit(PAGE_SIZE);
+
+  function applySnapshot(snapshot) {
+    try {
+      applyDocument(readSnapshot(snapshot));
+    } catch (error) {
+      // One malformed document must not stop search for the whole shop.
+      logger.error(`Failed to index ${snapshot.ref.path}.`, error);
+    }
+  }
+
   let page = await query.get();
   const readTime = page.readTime.toMillis();
-  page.docs.map(readSnapshot).forEach(applyDocument);
+  page.docs.forEach(applySnapshot);
   while (page.size === PAGE_SIZE) {
     page = await query.startAfter(page.docs.at(-1)).get();
-    page.docs.map(readSnapshot).forEach(applyDocument);
+    page.docs.forEach(applySnapshot);
   }
   return readTime;
 }

@@ -1,4 +1,4 @@
-import { SLASH_PURCHASE_WINDOW_MS } from '@fyeka/domain/slash';
+import { getPurchaseDeadline, SLASH_PURCHASE_WINDOW_MS } from '@fyeka/domain/slash';
 import { processDocuments } from '../../core/documents.js';
 import { runTransaction } from '../../core/transaction.js';
 import { notifyProfile } from '../inbox/notifyProfile.js';
@@ -12,7 +12,8 @@ async function lapseCampaign(transaction, campaign) {
 }
 
 function expireCampaign(transaction, campaign) {
-  if (campaign.status !== 'active') return;
+  // Past the deadline, lapsing it failed in this run, and the next run will do that.
+  if (campaign.status !== 'active' || transaction.now >= getPurchaseDeadline(campaign)) return;
   transaction.update(`slashCampaigns/${campaign.id}`, { status: 'expired' });
   notifyProfile(transaction, campaign.profileId, describeSlashExpired(campaign));
 }
