@@ -1,4 +1,5 @@
 import { test } from 'node:test';
+import { getUniqueValues } from '@fyeka/domain/collections';
 import { DAY_MS, HOUR_MS } from '@fyeka/domain/time';
 import fc from 'fast-check';
 import { assertInvariants } from './trading/invariants.js';
@@ -64,7 +65,7 @@ const stepArbitrary = fc.record({
   durationMs: fc.constantFrom(HOUR_MS, 4 * DAY_MS, 7 * DAY_MS),
 });
 
-async function runSequence(steps) {
+async function runSequence(testContext, steps) {
   const market = await createMarket();
   for (const { name, ...choices } of steps) {
     try {
@@ -74,14 +75,21 @@ async function runSequence(steps) {
     }
     await assertInvariants(market.shop);
   }
+  const kinds = getUniqueValues(
+    (await market.shop.listDocuments('ledger')).map(({ kind }) => kind),
+  );
+  testContext.diagnostic(`Posted ${kinds.length} kinds of entry: ${kinds.join(', ')}.`);
 }
 
-test('the books stay right after every step of a random trading sequence', async () => {
+test('the books stay right after every step of a random trading sequence', async (testContext) => {
   const sequenceArbitrary = fc.array(stepArbitrary, {
     minLength: STEP_COUNT,
     maxLength: STEP_COUNT,
   });
   // Shrinking would replay the sequence on the emulator hundreds of times.
   const parameters = { seed: SEED, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true };
-  await fc.assert(fc.asyncProperty(sequenceArbitrary, runSequence), parameters);
+  await fc.assert(
+    fc.asyncProperty(sequenceArbitrary, (steps) => runSequence(testContext, steps)),
+    parameters,
+  );
 });

@@ -41,11 +41,22 @@ test('a returned cash parcel leaves the seller owing its cash and no fee', async
   await assertBalance({ pending: 0, available: -103_000 });
 });
 
-test('the seller is told when a fee takes the debt past the limit for cash orders', async () => {
-  await shop.setSettings({ maxStoreDebt: 4999 });
-  await scenario.completeSale([100_000], { paymentMethod: 'cod' });
-  const inboxPath = `profiles/${scenario.seller.id}/inbox`;
-  assert.equal((await shop.listDocuments(inboxPath, { kind: 'cashOrdersPaused' })).length, 1);
+describe('a seller is told when cash orders are paused', () => {
+  beforeEach(() => shop.setSettings({ maxStoreDebt: 4999 }));
+
+  const listPauseNotifications = () =>
+    shop.listDocuments(`profiles/${scenario.seller.id}/inbox`, { kind: 'cashOrdersPaused' });
+
+  test('by a fee', async () => {
+    await scenario.completeSale([100_000], { paymentMethod: 'cod' });
+    assert.equal((await listPauseNotifications()).length, 1);
+  });
+
+  test('by a return', async () => {
+    const parcel = await scenario.deliverGoods([100_000], { paymentMethod: 'cod' });
+    await shop.createReceivedReturn(parcel.id);
+    assert.equal((await listPauseNotifications()).length, 1);
+  });
 });
 
 describe('a store that owes the fee of 5,000 on a cash sale', () => {

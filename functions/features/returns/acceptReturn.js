@@ -4,6 +4,7 @@ import { findParcelLine } from '@fyeka/domain/returnRequest';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
 import { loadOrder } from '../orders/orderState.js';
 import { createRefund } from '../refunds/createRefund.js';
+import { notifyIfCashOrdersPaused } from '../sellerFunds/notifyIfCashOrdersPaused.js';
 import { changeStock } from '../stock/changeStock.js';
 import { notifyBuyer } from './notifications.js';
 import { transitionReturn, updateParcelCounters } from './returnState.js';
@@ -34,7 +35,10 @@ async function createReturnRefund(transaction, returnRequest) {
 /** Marks an open return received: reverses the sale of its units and records the refund due. */
 export async function acceptReturn(transaction, openReturn, { actor, note, restock }) {
   const { id, parcelId, orderId, orderNumber, storeId } = openReturn;
-  const parcel = await transaction.get(`parcels/${parcelId}`);
+  const [parcel, previousBalance] = await transaction.getAll([
+    `parcels/${parcelId}`,
+    `storeBalances/${storeId}`,
+  ]);
   const { lines, refundAmount, sellerAmount } = getFinalAmounts(parcel, openReturn);
   const refundId = refundAmount > 0 ? `return_${id}` : null;
 
@@ -53,6 +57,7 @@ export async function acceptReturn(transaction, openReturn, { actor, note, resto
     paidAmount: refundAmount,
     sellerAmount,
   });
+  await notifyIfCashOrdersPaused(transaction, parcel, previousBalance);
   await updateParcelCounters(transaction, receivedReturn, 'received');
 
   if (refundId) {

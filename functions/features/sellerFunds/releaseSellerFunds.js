@@ -1,18 +1,16 @@
-import { getDebtAmount } from '@fyeka/domain/payouts';
 import { canReleaseFunds, getReleaseAmounts } from '@fyeka/domain/sellerFunds';
-import { canAcceptCash } from '@fyeka/domain/store';
 import { processDocuments } from '../../core/documents.js';
 import { runTransaction } from '../../core/transaction.js';
 import { notifyProfile } from '../inbox/notifyProfile.js';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
-import { describeCashOrdersPaused, describeFundsReleased } from './notifications.js';
+import { describeFundsReleased } from './notifications.js';
+import { notifyIfCashOrdersPaused } from './notifyIfCashOrdersPaused.js';
 
 const JOB_CONCURRENCY = 8;
 
 async function releaseParcelFunds(transaction, { parcelPath, balancePath }) {
-  const { now, settings } = transaction.context;
   const [parcel, previousBalance] = await transaction.getAll([parcelPath, balancePath]);
-  if (!canReleaseFunds(parcel, now)) return;
+  if (!canReleaseFunds(parcel, transaction.now)) return;
 
   const { orderId, orderNumber, storeId, sellerId } = parcel;
   const { pendingAmount, platformFee } = getReleaseAmounts(parcel);
@@ -24,10 +22,7 @@ async function releaseParcelFunds(transaction, { parcelPath, balancePath }) {
   if (releasedAmount > 0) {
     notifyProfile(transaction, sellerId, describeFundsReleased(parcel, releasedAmount));
   }
-  const balance = await transaction.get(balancePath);
-  if (canAcceptCash(previousBalance, settings) && !canAcceptCash(balance, settings)) {
-    notifyProfile(transaction, sellerId, describeCashOrdersPaused(getDebtAmount(balance)));
-  }
+  await notifyIfCashOrdersPaused(transaction, parcel, previousBalance);
 }
 
 /** Makes each parcel's money available, less the fee, once its return window has closed. */
