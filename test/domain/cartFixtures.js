@@ -21,6 +21,17 @@ export function buildVoucher(kind, value, fields) {
   return { kind, value, minSpend: 0, maxDiscount: null, ...fields };
 }
 
+export function buildCatalog(products, fields) {
+  return {
+    products: indexById(products),
+    stores: indexById([STORE]),
+    flashSales: {},
+    flashPurchasedQty: {},
+    campaigns: {},
+    ...fields,
+  };
+}
+
 /** Quotes `lines` of `products`, all from one store. */
 export function buildQuote({
   products,
@@ -31,14 +42,7 @@ export function buildQuote({
 }) {
   return quoteCart({
     lines,
-    catalog: {
-      products: indexById(products),
-      stores: indexById([STORE]),
-      flashSales: {},
-      flashPurchasedQty: {},
-      campaigns: {},
-      ...catalogFields,
-    },
+    catalog: buildCatalog(products, catalogFields),
     voucher,
     region: STORE.region,
     buyerId: 'buyer',

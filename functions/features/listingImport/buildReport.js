@@ -3,9 +3,9 @@ const MAX_LISTED_UPDATES = 200;
 const DESCRIPTION_EXCERPT_LENGTH = 80;
 
 function describeCreation({ row, product }) {
-  const { title, categoryId, unit, retailPrice, wholesaleTiers, stock, variants } = product;
+  const { sku, title, categoryId, unit, retailPrice, wholesaleTiers, stock, variants } = product;
   const variantNames = variants.map(({ name }) => name);
-  return { row, title, categoryId, unit, retailPrice, wholesaleTiers, stock, variantNames };
+  return { row, sku, title, categoryId, unit, retailPrice, wholesaleTiers, stock, variantNames };
 }
 
 function getReportedValue(product, field) {

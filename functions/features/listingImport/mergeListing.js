@@ -1,10 +1,11 @@
 import { TIER_FIELDS } from '@fyeka/domain/listingImport';
 import { createRefusal } from '../../core/refusal.js';
-import { normalizeCell } from './rows.js';
+import { joinLines, normalizeCell } from './rows.js';
 
 /** Keeps stored text that differs from the cell only by what reading a cell normalizes. */
 function mergeText(storedText, text) {
-  return text === undefined || text === normalizeCell(storedText) ? storedText : text;
+  const storedCell = normalizeCell(storedText);
+  return [undefined, storedCell, joinLines(storedCell)].includes(text) ? storedText : text;
 }
 
 function mergeTiers(storedTiers, values) {

@@ -5,13 +5,14 @@ import { parseMoney } from '@fyeka/domain/money';
 import { parseQuantity } from '@fyeka/domain/quantity';
 import { findRangeProblem, findTextProblem } from '@fyeka/domain/validation';
 import { getLabelKey } from './headings.js';
+import { joinLines } from './rows.js';
 
 const MAX_EXCERPT_LENGTH = 60;
 // A spreadsheet shows this many digits, and so hides the binary error of a formula such as 4,100 × 1.1.
 const SPREADSHEET_PRECISION = 15;
 const EMPTY_CELL = /^([\u2010-\u2015-]*|n\/a|null)$/i;
 const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|DIV\/0|NUM|NULL|SPILL|CALC|ERROR)!|NAME\?|#+)$/;
-const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d{2}$/i;
 
 /** Each unit's Swahili name, then its other spellings. */
 export const UNIT_NAMES = {
@@ -42,7 +43,8 @@ function parseNumberCell(cell, parseText, fractionReason) {
   return Number.isInteger(number) ? parseText(String(number)) : { reason: fractionReason };
 }
 
-const parseTextCell = (cell) => ({ value: String(cell) });
+const parseTextCell = (cell) => ({ value: joinLines(String(cell)) });
+const parseMultilineCell = (cell) => ({ value: String(cell) });
 const parseMoneyCell = (cell) => parseNumberCell(cell, parseMoney, 'moneyFraction');
 const parseQuantityCell = (cell) => parseNumberCell(cell, parseQuantity, 'quantityInvalid');
 
@@ -78,7 +80,7 @@ const CELL_PARSERS = {
   sku: parseSkuCell,
   title: parseTextCell,
   variant: parseVariantCell,
-  description: parseTextCell,
+  description: parseMultilineCell,
   category: parseTextCell,
   unit: parseUnitCell,
   retailPrice: parseMoneyCell,

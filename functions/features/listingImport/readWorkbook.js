@@ -3,7 +3,9 @@ import { HttpsError } from 'firebase-functions/https';
 import { createRefusal } from '../../core/refusal.js';
 import { createSheetRow } from './rows.js';
 import { checkGridSize, exposeFormulaErrors } from './worksheetXml.js';
+import { applyZeroPadding, listPaddedLengths } from './zeroPadding.js';
 
+const STYLES_PATH = 'xl/styles.xml';
 const XML_ENTRY = /\.(xml|rels)$/;
 
 /** Returns an uncompressed copy of the workbook's XML, once its size is known to be within the limits. */
@@ -21,9 +23,13 @@ async function repackWorkbook(bytes) {
     return true;
   }
 
-  const entries = Object.entries(unzipSync(bytes, { filter: acceptEntry })).map(
-    ([name, content]) => ({ name, xml: exposeFormulaErrors(strFromU8(content)) }),
-  );
+  const archive = unzipSync(bytes, { filter: acceptEntry });
+  const paddedLengths =
+    STYLES_PATH in archive ? listPaddedLengths(strFromU8(archive[STYLES_PATH])) : [];
+  const entries = Object.entries(archive).map(([name, content]) => ({
+    name,
+    xml: applyZeroPadding(exposeFormulaErrors(strFromU8(content)), paddedLengths),
+  }));
   checkGridSize(entries.map(({ xml }) => xml));
   const files = Object.fromEntries(entries.map(({ name, xml }) => [name, strToU8(xml)]));
   return Buffer.from(zipSync(files, { level: 0 }));

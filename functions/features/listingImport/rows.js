@@ -24,6 +24,10 @@ export function normalizeCell(cell) {
     .trim();
 }
 
+export function joinLines(text) {
+  return text.replace(/\s+/g, (spaces) => (/[\n\t]/.test(spaces) ? ' ' : spaces));
+}
+
 export function countFilledCells(cells) {
   return cells.filter((cell) => cell !== '').length;
 }

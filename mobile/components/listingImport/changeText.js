@@ -24,6 +24,7 @@ const VALUE_FORMATTERS = {
 
 export function describeCreation(listing, categories) {
   const message = joinDetails([
+    listing.sku,
     t('cart.unitPriceByUnit', {
       price: listing.retailPrice,
       unit: t(`units.name.${listing.unit}`),
