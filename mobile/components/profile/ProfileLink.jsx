@@ -5,6 +5,7 @@ import ListItem from '../ui/ListItem';
 
 const LINKS = {
   orders: { href: '/orders', icon: 'cube-outline' },
+  quickOrder: { href: '/quick-order', icon: 'repeat-outline', tone: 'success' },
   slashes: { href: '/slash', icon: 'cut-outline', tone: 'slash' },
   saved: { href: '/saved', icon: 'heart-outline', tone: 'danger' },
   chat: { href: '/chat', icon: 'chatbubble-outline', tone: 'transit' },

@@ -36,6 +36,7 @@ export default function ProfileScreen() {
       <RoleSwitcher currentRole="shopper" />
       <Card gap="none">
         <ProfileLink name="orders" />
+        <ProfileLink name="quickOrder" />
         <ProfileLink name="slashes" />
         <ProfileLink name="saved" />
         <ProfileLink name="chat" trailing={<UnreadBadge source="chat" />} />
