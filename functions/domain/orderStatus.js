@@ -10,6 +10,8 @@ const PARCEL_TRANSITIONS = {
 
 const STATUS_PRECEDENCE = ['placed', 'confirmed', 'shipped', 'delivered', 'returned', 'cancelled'];
 
+export const UNDELIVERED_STATUSES = ['placed', 'confirmed', 'shipped'];
+
 export function canTransitionParcel(parcel, nextStatus) {
   return PARCEL_TRANSITIONS[parcel.status].includes(nextStatus);
 }

@@ -7,6 +7,7 @@ import {
   countLedgerEntries,
   describeAccountSearch,
   describeBlockedAccounts,
+  describeOpenParcels,
   describeOrderPayments,
   fetchSettings,
   findOrders,
@@ -42,6 +43,8 @@ export function useAccountSearch(contact) {
 
 export const useBlockAccount = (onSuccess) =>
   useAction(blockAccount, { invalidates: [['profiles'], ['stores']], onSuccess });
+
+export const useOpenParcels = (sellerId) => useLiveList(describeOpenParcels(sellerId));
 
 export const useOrderSearch = (text) =>
   usePagedCall(['orders', 'search', text], (cursor) => findOrders({ text, cursor }), {

@@ -1,10 +1,12 @@
 import { getDateRangeBounds, MAX_LEDGER_EXPORT_ENTRIES } from '@fyeka/domain/ledgerExport';
+import { UNDELIVERED_STATUSES } from '@fyeka/domain/orderStatus';
 
 import { countDocuments } from './firestore';
 import { callServer } from './server';
 import { shareExport } from './shareExport';
 
 const MAX_ORDER_PAYMENTS = 100;
+const LISTED_PARCEL_COUNT = 5;
 
 export const getOverview = () => callServer('getOverview');
 export const fetchSettings = async () => (await callServer('getShopConfig')).settings;
@@ -22,6 +24,16 @@ export const describeBlockedAccounts = () => ({
 export const describeAccountSearch = ({ kind, value }) => ({
   collection: 'profiles',
   where: [[kind, '==', value]],
+});
+
+export const describeOpenParcels = (sellerId) => ({
+  collection: 'parcels',
+  where: [
+    ['sellerId', '==', sellerId],
+    ['status', 'in', UNDELIVERED_STATUSES],
+  ],
+  orderBy: [['createdAt', 'asc']],
+  limit: LISTED_PARCEL_COUNT,
 });
 
 export const describeOrderPayments = (orderId) => ({

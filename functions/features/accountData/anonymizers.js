@@ -47,6 +47,11 @@ export async function anonymizePayout(transaction, { id, note }) {
   return { payeeName: '', mobileNumber: null, note: null };
 }
 
+export async function eraseReportResolution(transaction, { id }) {
+  await eraseOperatorNotes(transaction, 'reportId', id);
+  return { resolution: null };
+}
+
 export async function anonymizeCampaign(transaction, campaign) {
   if (campaign.holdsUnit) await closeCampaign(transaction, campaign);
   return { firstName: '' };

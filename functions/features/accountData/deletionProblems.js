@@ -1,8 +1,9 @@
+import { UNDELIVERED_STATUSES } from '@fyeka/domain/orderStatus';
 import { getNetBalance } from '@fyeka/domain/store';
 import { isOperator } from '../../core/callable.js';
 import { runTransaction } from '../../core/transaction.js';
 
-const IS_UNDELIVERED = ['status', 'in', ['placed', 'confirmed', 'shipped']];
+const IS_UNDELIVERED = ['status', 'in', UNDELIVERED_STATUSES];
 const IS_OPEN = ['isOpen', '==', true];
 
 // By refusal reason: the documents that prevent deletion of the account in `ownerField`.

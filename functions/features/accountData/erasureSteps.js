@@ -5,6 +5,7 @@ import {
   anonymizeParcel,
   anonymizePayout,
   anonymizeSellerReturn,
+  eraseReportResolution,
 } from './anonymizers.js';
 
 /**
@@ -44,6 +45,7 @@ export function listErasureSteps(db, { id: profileId, storeId }) {
     createDeleteStep(queryGroupBy('inbox', 'actorId')),
     createDeleteStep(queryOwn('pushDevices')),
     createDeleteStep(queryBy('reports', 'reporterId')),
+    createAnonymizeStep(queryBy('reports', 'authorId'), eraseReportResolution),
     createDeleteStep(queryBy('reports', 'authorId')),
     createDeleteStep(queryOwn('addresses')),
 

@@ -44,6 +44,7 @@ export const EXPORT_SECTIONS = {
   },
   pushDevices: { collection: 'pushDevices' },
   commissions: { collection: 'commissions', ownerField: 'earnerId' },
+  earnerBalance: { collection: 'earnerBalances', ownerField: 'id' },
   payouts: { collection: 'payouts' },
   store: { collection: 'stores', ownerField: 'ownerId' },
   storeContact: { collection: 'storeContacts', ownerField: 'ownerId' },

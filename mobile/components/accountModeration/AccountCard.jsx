@@ -12,6 +12,7 @@ import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import BlockButton from './BlockButton';
+import OpenParcelLinks from './OpenParcelLinks';
 
 export default function AccountCard({ profile }) {
   const { t } = useTranslation();
@@ -53,6 +54,7 @@ export default function AccountCard({ profile }) {
           />
         ) : null}
       </Column>
+      {blocked && roles.includes('seller') && <OpenParcelLinks sellerId={profile.id} />}
       {profile.id !== uid && <BlockButton profile={profile} name={name} />}
     </Card>
   );

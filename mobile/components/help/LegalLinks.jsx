@@ -10,7 +10,7 @@ export default function LegalLinks({ settings }) {
   const names = ['termsUrl', 'privacyUrl'].filter((name) => settings[name]);
   if (names.length === 0) return null;
   return (
-    <Row wrap gap="none" justify="center">
+    <Row wrap justify="space-evenly">
       {names.map((name) => (
         <Button
           key={name}
