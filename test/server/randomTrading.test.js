@@ -1,25 +1,32 @@
+import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getUniqueValues } from '@fyeka/domain/collections';
 import { DAY_MS, HOUR_MS } from '@fyeka/domain/time';
 import fc from 'fast-check';
 import { assertInvariants } from './trading/invariants.js';
 import { createMarket, VOUCHERS } from './trading/market.js';
-import { STEPS } from './trading/steps.js';
+import { SKIPPED, STEPS } from './trading/steps.js';
 
-const STEP_COUNT = 50;
+// Most generated steps are skipped or refused, so a sequence ends after this many have run.
+const APPLIED_STEP_COUNT = 45;
+const GENERATED_STEP_COUNT = 600;
 const RUN_COUNT = Number(process.env.FYEKA_TRADING_RUNS ?? 1);
 const SEED = Number(process.env.FYEKA_TRADING_SEED ?? 1);
 
-// The steps that others depend on are drawn more often. Every other step has weight 1.
+// A step that is seldom possible is drawn more often. Every other step has weight 1.
 const STEP_WEIGHTS = {
   placeDeliveredOrder: 4,
-  advanceParcel: 3,
+  advanceParcel: 2,
   advanceTime: 3,
   requestReturn: 3,
-  acceptReturn: 3,
-  requestSellerPayout: 2,
-  settlePayout: 2,
+  acceptReturn: 6,
+  decideDispute: 4,
   settleRefund: 2,
+  requestEarnerPayout: 2,
+  requestSellerPayout: 4,
+  settlePayout: 4,
+  failPayout: 3,
+  repayDebt: 3,
 };
 
 // The refusals that a valid sequence can meet. Any other one fails the test.
@@ -65,16 +72,27 @@ const stepArbitrary = fc.record({
   durationMs: fc.constantFrom(HOUR_MS, 4 * DAY_MS, 7 * DAY_MS),
 });
 
+/** Returns whether the step ran to its end. */
+async function applyStep(market, { name, ...choices }) {
+  try {
+    return (await STEPS[name](market, choices)) !== SKIPPED;
+  } catch (error) {
+    if (!EXPECTED_REFUSALS.includes(error.details?.reason)) throw error;
+    return false;
+  }
+}
+
 async function runSequence(testContext, steps) {
   const market = await createMarket();
-  for (const { name, ...choices } of steps) {
-    try {
-      await STEPS[name](market, choices);
-    } catch (error) {
-      if (!EXPECTED_REFUSALS.includes(error.details?.reason)) throw error;
-    }
+  let appliedCount = 0;
+  for (const step of steps) {
+    if (!(await applyStep(market, step))) continue;
     await assertInvariants(market.shop);
+    appliedCount += 1;
+    if (appliedCount === APPLIED_STEP_COUNT) break;
   }
+  assert.equal(appliedCount, APPLIED_STEP_COUNT);
+
   const kinds = getUniqueValues(
     (await market.shop.listDocuments('ledger')).map(({ kind }) => kind),
   );
@@ -83,8 +101,8 @@ async function runSequence(testContext, steps) {
 
 test('the books stay right after every step of a random trading sequence', async (testContext) => {
   const sequenceArbitrary = fc.array(stepArbitrary, {
-    minLength: STEP_COUNT,
-    maxLength: STEP_COUNT,
+    minLength: GENERATED_STEP_COUNT,
+    maxLength: GENERATED_STEP_COUNT,
   });
   // Shrinking would replay the sequence on the emulator hundreds of times.
   const parameters = { seed: SEED, numRuns: RUN_COUNT, unbiased: true, endOnFailure: true };

@@ -61,7 +61,7 @@ export async function auditLedger(snapshot) {
   let entryCount = 0;
   // In chronological order, only the orders open at one time are in memory.
   const entryQuery = db.collection('ledger').orderBy('createdAt').select('legs', 'createdAt');
-  for await (const { id, legs } of scanDocuments(entryQuery)) {
+  for await (const { id, legs = [] } of scanDocuments(entryQuery)) {
     entryCount += 1;
     for (const leg of legs) addLeg({ balances, clearing }, leg);
     const actual = sumBy(legs, (leg) => leg.amount);

@@ -11,14 +11,14 @@ export async function auditStock({ db, scanDocuments }) {
   }
 
   const unpaidParcels = db.collection('parcels').where('status', '==', 'placed');
-  for await (const { lines } of scanDocuments(unpaidParcels)) {
+  for await (const { lines = [] } of scanDocuments(unpaidParcels)) {
     for (const line of lines) addHold(line, line.qty);
   }
   const liveCampaigns = db.collection('slashCampaigns').where('holdsUnit', '==', true);
   for await (const campaign of scanDocuments(liveCampaigns)) addHold(campaign, 1);
 
   const products = db.collection('products').select('reserved', 'variants');
-  for await (const { id, reserved, variants } of scanDocuments(products)) {
+  for await (const { id, reserved = 0, variants = [] } of scanDocuments(products)) {
     if (reserved !== 0) stock.addActual(`products/${id}`, 'reserved', reserved);
     for (const variant of variants) {
       if (variant.reserved === 0) continue;

@@ -5,6 +5,8 @@ import { getCancelReasons } from '@fyeka/domain/orderStatus';
 import { findReturnBlocker, getReturnableQty } from '@fyeka/domain/returnRequest';
 import { getOperatorDecisions } from '@fyeka/domain/returnStatus';
 
+export const SKIPPED = Symbol('skipped');
+
 const TRADING_JOBS = [
   'cancelUnpaidOrders',
   'expireSlashCampaigns',
@@ -24,7 +26,7 @@ function selectProduct({ products }, { productIndex, variantIndex }) {
   return { productId: id, variantId: selectItem(variants, variantIndex)?.id };
 }
 
-/** Builds a step that runs on one document of `collection`, and is skipped if none is eligible. */
+/** Builds a step that runs on one document of `collection`, or gives SKIPPED if none is eligible. */
 function createDocumentStep(collection, isEligible, run) {
   return async (market, choices) => {
     const { db, clock } = market.shop;
@@ -33,7 +35,8 @@ function createDocumentStep(collection, isEligible, run) {
       .sort((first, second) => first.createTime - second.createTime)
       .map((snapshot) => snapshot.data())
       .filter((document) => isEligible(document, clock.getTime()));
-    if (documents.length > 0) await run(market, selectItem(documents, choices.index), choices);
+    if (documents.length === 0) return SKIPPED;
+    return run(market, selectItem(documents, choices.index), choices);
   };
 }
 
