@@ -72,7 +72,7 @@ function allowResend(context, contact, { mayBeDelivered }) {
     for (const limit of releasedLimits) releaseRateLimit(transaction, limit);
   }
   const queueKeys = [statePath, ...releasedLimits.map(({ key }) => key)];
-  return runTransaction(context, resetLimits, { queueKeys });
+  return runTransaction(context, resetLimits, { queueKeys, canGroup: true });
 }
 
 async function sendCode(context, contact, { subject, body }) {
@@ -104,7 +104,10 @@ export async function requestCode(context, { contact, language }) {
   const resendAt = await runTransaction(
     context,
     (transaction) => storeChallenge(transaction, { contact, challengeId, code, limits }),
-    { queueKeys: [getSignInStatePath(context.config, contact), ...limits.map(({ key }) => key)] },
+    {
+      queueKeys: [getSignInStatePath(context.config, contact), ...limits.map(({ key }) => key)],
+      canGroup: true,
+    },
   );
   await sendCode(context, contact, getCodeMessage(code, language));
   return { challengeId, resendAt };
