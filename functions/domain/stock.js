@@ -2,6 +2,12 @@ export function findVariant(product, variantId) {
   return product.variants.find((variant) => variant.id === variantId) ?? null;
 }
 
+/** Returns the variant, or the product without variants, that counts a line's stock; or null. */
+export function findStockHolder(product, variantId) {
+  if (variantId) return findVariant(product, variantId);
+  return product.variants.length === 0 ? product : null;
+}
+
 /** Returns the units not held by an order or a slash: of one variant, or of the whole product. */
 export function getAvailableStock(product, variantId = null) {
   const holder = variantId ? findVariant(product, variantId) : product;
@@ -14,10 +20,7 @@ export function getAvailableStock(product, variantId = null) {
  */
 export function applyStockDelta(product, variantId, { stock = 0, reserved = 0 }) {
   // The seller may have removed the variant, or added variants, since the units were sold.
-  const hasStockHolder = variantId
-    ? findVariant(product, variantId)
-    : product.variants.length === 0;
-  if (!hasStockHolder) return {};
+  if (!findStockHolder(product, variantId)) return {};
 
   const addDelta = (holder) => ({
     stock: holder.stock + stock,

@@ -6,10 +6,11 @@ import { createSlashScenario } from '../support/slashScenario.js';
 
 const NOTHING_HELD = { reserved: 0, quotaUsed: 0 };
 
-let shop, owner, helper, product, campaign, lines, getHeldCounts;
+let shop, seller, owner, helper, product, campaign, lines, createOffer, getHeldCounts;
 
 beforeEach(async () => {
-  ({ shop, owner, helper, product, getHeldCounts } = await createSlashScenario());
+  ({ shop, seller, owner, helper, product, createOffer, getHeldCounts } =
+    await createSlashScenario());
   campaign = await shop.createCampaign(owner, product);
   lines = [{ productId: product.id, slashId: campaign.id, qty: 1 }];
 });
@@ -77,6 +78,18 @@ describe('a completed campaign', () => {
     await buyCampaign();
     await assertRefused(shop.createCampaign(owner, product), 'slashOrderOpen');
   });
+});
+
+test('a cancelled order leaves its campaign no unit if the listing has gained variants', async () => {
+  product = await createOffer({ stock: 1 });
+  campaign = await shop.createCompletedCampaign(owner, product);
+  lines = [{ productId: product.id, slashId: campaign.id, qty: 1 }];
+  const order = await shop.placeOrder(owner, { lines, paymentMethod: 'cod' });
+  await shop.createProduct(seller, { productId: product.id, variants: [{ name: 'S', stock: 2 }] });
+
+  await shop.call(owner, 'cancelOrder', { orderId: order.id });
+  await shop.assertAuditIsClean();
+  assertFields(await getCampaign(), { holdsUnit: false });
 });
 
 describe('cancelSlash', () => {

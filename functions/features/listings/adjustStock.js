@@ -1,5 +1,5 @@
 import { findStockChangeProblem } from '@fyeka/domain/listing';
-import { findVariant } from '@fyeka/domain/stock';
+import { findStockHolder } from '@fyeka/domain/stock';
 import { DAY_MS } from '@fyeka/domain/time';
 import { deriveId } from '../../core/ids.js';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
@@ -7,11 +7,6 @@ import { changeStock } from '../stock/changeStock.js';
 import { runListingTransaction } from './runListingTransaction.js';
 
 const REQUEST_RECORD_LIFETIME_MS = 7 * DAY_MS;
-
-function findStockHolder(product, variantId) {
-  if (variantId) return findVariant(product, variantId);
-  return product.variants.length === 0 ? product : null;
-}
 
 /** Adds each change's `difference` to the stock, all or none. A repeated request does nothing. */
 export function adjustStock(context, { productId, requestId, changes }) {

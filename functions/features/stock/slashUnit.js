@@ -1,4 +1,5 @@
 import { getPurchaseDeadline } from '@fyeka/domain/slash';
+import { findStockHolder } from '@fyeka/domain/stock';
 import { changeStock } from './changeStock.js';
 
 /** Sets one unit and one of the rule's quota aside for a new `campaign`. */
@@ -27,7 +28,10 @@ export function transferSlashUnitToOrder(transaction, slashId, orderId) {
 export async function reopenCampaign(transaction, slashId, { isUnitInStock }) {
   const path = `slashCampaigns/${slashId}`;
   const campaign = await transaction.get(path);
-  const holdsUnit = isUnitInStock && transaction.now < getPurchaseDeadline(campaign);
+  const product = await transaction.get(`products/${campaign.productId}`);
+  // The seller may have changed the variants since the unit was sold.
+  const canHoldUnit = isUnitInStock && findStockHolder(product, campaign.variantId) !== null;
+  const holdsUnit = canHoldUnit && transaction.now < getPurchaseDeadline(campaign);
   const status = campaign.currentPrice === campaign.floorPrice ? 'completed' : 'expired';
   transaction.update(path, { status, holdsUnit, orderId: null });
   if (holdsUnit) await changeStock(transaction, campaign, { reserved: 1 });
