@@ -25,7 +25,15 @@ service cloud.firestore {
     }
 
     function ownsStore(storeId) {
-      return request.auth != null && storeId != null && getProfile().storeId == storeId;
+      return request.auth != null
+        && storeId != null
+        && getProfile().storeId == storeId
+        && !getProfile().blocked;
+    }
+
+    // The shop pays per document, so one query cannot download a whole public collection.
+    function isPageQuery() {
+      return request.query.limit != null && request.query.limit <= 100;
     }
 
     function hasExactly(fields) {
@@ -131,7 +139,7 @@ service cloud.firestore {
 
     match /stores/{storeId} {
       allow get: if true;
-      allow list: if resource.data.status == 'active' || isOperator();
+      allow list: if (isPageQuery() && resource.data.status == 'active') || isOperator();
     }
 
     match /storeContacts/{storeId} {
@@ -143,26 +151,32 @@ service cloud.firestore {
     }
 
     match /products/{productId} {
-      allow read: if resource == null
-        || resource.data.active == true
-        || ownsStore(resource.data.storeId)
-        || isOperator();
+      function isVisible(product) {
+        return product.active == true || ownsStore(product.storeId);
+      }
+
+      allow get: if resource == null || isVisible(resource.data) || isOperator();
+      allow list: if (isPageQuery() && isVisible(resource.data)) || isOperator();
     }
 
     match /reviews/{reviewId} {
-      allow read: if true;
+      allow get: if true;
+      allow list: if isPageQuery();
     }
 
     match /flashSales/{saleId} {
-      allow read: if true;
+      allow get: if true;
+      allow list: if isPageQuery();
     }
 
     match /vouchers/{voucherId} {
-      allow read: if resource.data.listed == true || isOperator();
+      allow get: if resource.data.listed == true || isOperator();
+      allow list: if (isPageQuery() && resource.data.listed == true) || isOperator();
     }
 
     match /slashRules/{productId} {
-      allow read: if true;
+      allow get: if true;
+      allow list: if isPageQuery();
     }
 
     // Anyone with the link can open a campaign, but nobody else can enumerate them.
@@ -205,7 +219,9 @@ service cloud.firestore {
 
     match /threads/{threadId} {
       function isParticipant(thread) {
-        return request.auth != null && request.auth.uid in thread.participantIds;
+        return request.auth != null
+          && request.auth.uid in thread.participantIds
+          && !getProfile().blocked;
       }
 
       allow read: if isParticipant(resource.data);

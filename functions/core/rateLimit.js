@@ -16,6 +16,11 @@ function getWindow({ now, config }, { key, windowMs }) {
   return { path, endAt: startAt + windowMs };
 }
 
+/** Returns the path of the current counter of `rateLimit`, for prefetching. */
+export function getRateLimitPath(context, rateLimit) {
+  return getWindow(context, rateLimit).path;
+}
+
 /** Refuses if the current window of `rateLimit` is full, without counting a use. */
 export async function checkRateLimit(transaction, rateLimit) {
   const { limit, reason = 'rateLimited' } = rateLimit;
@@ -25,14 +30,19 @@ export async function checkRateLimit(transaction, rateLimit) {
     const minutes = getMinutesUntil(endAt, transaction.now);
     throw createRefusal(reason, { limit, retryAt: endAt, minutes });
   }
-  return useCount;
+}
+
+/** Counts one use of `rateLimit`, even if its window is full. */
+export async function countRateLimitUse(transaction, rateLimit) {
+  const { path, endAt } = getWindow(transaction.context, rateLimit);
+  const useCount = (await transaction.get(path))?.useCount ?? 0;
+  transaction.set(path, { useCount: useCount + 1, deleteAt: new Date(endAt) });
 }
 
 /** Counts one use of `rateLimit`, or refuses. The count rolls back with the transaction. */
 export async function consumeRateLimit(transaction, rateLimit) {
-  const useCount = await checkRateLimit(transaction, rateLimit);
-  const { path, endAt } = getWindow(transaction.context, rateLimit);
-  transaction.set(path, { useCount: useCount + 1, deleteAt: new Date(endAt) });
+  await checkRateLimit(transaction, rateLimit);
+  await countRateLimitUse(transaction, rateLimit);
 }
 
 /** Gives back a use of `rateLimit` that this request consumed. */

@@ -36,7 +36,7 @@ export const emptySchema = z.strictObject({});
 export const idSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
 // A line's id joins the ids of its product, variant and slash campaign.
 export const lineIdSchema = z.string().regex(/^[A-Za-z0-9_-]{1,386}$/);
-export const requestIdSchema = z.string().min(1).max(128);
+export const requestIdSchema = createTextSchema(128).min(1);
 export const amountSchema = z.int().min(0).max(MAX_AMOUNT);
 export const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 export const languageSchema = z.enum(['en', 'sw']);

@@ -1,5 +1,5 @@
 import { MAX_LINE_QTY, MAX_NOTE_LENGTH, MAX_STOCK, MAX_UNIT_PRICE } from './limits.js';
-import { sanitizeInput } from './text.js';
+import { sanitizeInput, truncateQueryKey } from './text.js';
 import { findRangeProblem, findTextProblem } from './validation.js';
 
 export const SELLING_UNITS = [
@@ -30,6 +30,11 @@ const STOCK_RANGE = { min: 0, max: MAX_STOCK };
 /** Returns the key by which titles, SKUs and variant names are compared. */
 export function getMatchKey(text) {
   return sanitizeInput(text).toLowerCase().replace(/\s+/g, ' ');
+}
+
+/** Returns the match key of a title or SKU in the form that is stored and queried. */
+export function getQueryKey(text) {
+  return truncateQueryKey(getMatchKey(text));
 }
 
 export function isLowOnStock({ active, stock }) {

@@ -5,7 +5,7 @@ import { checkAccountDeletion } from './deletionProblems.js';
 import { finishAccountDeletions } from './erasePersonalData.js';
 import { EXPORT_SECTIONS, exportAccountData } from './exportAccountData.js';
 
-const DOCUMENT_PATH = /^[a-z]+\/[a-z0-9][\w-]{0,400}(\/[a-z]+\/[a-z0-9][\w-]{0,400})?$/i;
+const DOCUMENT_PATH = /^[a-z]{1,40}\/[a-z0-9][\w-]{0,400}(\/[a-z]{1,40}\/[a-z0-9][\w-]{0,400})?$/i;
 
 const pagePositionSchema = z.strictObject({
   section: z.enum(Object.keys(EXPORT_SECTIONS)),

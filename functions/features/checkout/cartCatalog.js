@@ -70,8 +70,27 @@ export function omitInternalFields({
   return document;
 }
 
+/** A hidden listing is private to its seller, so a cart gets only what names its line. */
+function redactHiddenProduct({ id, storeId, title, categoryId, unit }) {
+  return {
+    id,
+    storeId,
+    title,
+    categoryId,
+    unit,
+    active: false,
+    images: [],
+    variants: [],
+    wholesaleTiers: [],
+    flashWindows: [],
+    stock: 0,
+    reserved: 0,
+  };
+}
+
 // The cart shows no description and one photo, and data is costly.
 function trimProduct({ description, ratingCounts, ...product }) {
+  if (!product.active) return redactHiddenProduct(product);
   return { ...omitInternalFields(product), images: product.images.slice(0, 1) };
 }
 

@@ -1,9 +1,11 @@
 import { findAddressProblems } from '@fyeka/domain/address';
 import { getDocument } from '../../core/documents.js';
 import { deriveId } from '../../core/ids.js';
+import { checkRateLimit, getRateLimitPath } from '../../core/rateLimit.js';
 import { createRefusal } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 import { notifyProfile } from '../inbox/notifyProfile.js';
+import { getCancellationLimit } from '../orders/cancellationLimit.js';
 import { confirmOrder } from '../orders/confirmOrder.js';
 import {
   checkOpenOrderLimit,
@@ -34,12 +36,14 @@ async function beginPayment(transaction, { order, payment }) {
 
 async function createOrder(transaction, request) {
   const { context } = transaction;
+  const cancellationLimit = getCancellationLimit(context.caller.id);
   const [existingOrder, closedRequest, address] = await transaction.getAll([
     `orders/${request.orderId}`,
     getClosedRequestPath(request.orderId),
     `addresses/${request.addressId}`,
     // Prefetched for the steps below.
     getOpenOrderCountsPath(context.caller.id),
+    getRateLimitPath(context, cancellationLimit),
     ...getProductPaths(request.lines),
     ...(request.voucherId ? getVoucherPaths(context, request.voucherId) : []),
   ]);
@@ -56,6 +60,7 @@ async function createOrder(transaction, request) {
   const getAll = (paths) => transaction.getAll(paths);
   const { quote, catalog } = await quoteOrder(context, getAll, { request, region: address.region });
   await checkOpenOrderLimit(transaction, request.paymentMethod);
+  await checkRateLimit(transaction, cancellationLimit);
 
   const { order, payment } = createOrderRecords(transaction, { request, address, quote, catalog });
   await holdOrderStock(transaction, order);

@@ -1,12 +1,12 @@
 import { groupBy } from '@fyeka/domain/collections';
-import { getMatchKey } from '@fyeka/domain/listing';
+import { getQueryKey } from '@fyeka/domain/listing';
 
 /** Returns the keys of an ImportEntry, named as on a product. A missing one is undefined. */
 export function getEntryKeys({ values: { productId, sku, title } }) {
   return {
-    id: productId && getMatchKey(productId),
-    skuKey: sku && getMatchKey(sku),
-    titleKey: title && getMatchKey(title),
+    id: productId && getQueryKey(productId),
+    skuKey: sku && getQueryKey(sku),
+    titleKey: title && getQueryKey(title),
   };
 }
 

@@ -1,4 +1,4 @@
-import { getMatchKey } from '@fyeka/domain/listing';
+import { getQueryKey } from '@fyeka/domain/listing';
 import { getSearchKeys } from './searchKeys.js';
 
 /** Returns the initial values of every product field that a new listing may leave out. */
@@ -30,8 +30,8 @@ export function getProductDefaults(storeId, now) {
 /** Returns the keys by which an import or the seller's search matches `listing`. */
 export function getMatchKeys({ title, sku }) {
   return {
-    titleKey: getMatchKey(title),
-    skuKey: sku ? getMatchKey(sku) : null,
+    titleKey: getQueryKey(title),
+    skuKey: sku ? getQueryKey(sku) : null,
     searchKeys: getSearchKeys({ title, sku }),
   };
 }

@@ -1,5 +1,7 @@
 import { canCancelOrder, isUnshipped } from '@fyeka/domain/orderStatus';
+import { countRateLimitUse } from '../../core/rateLimit.js';
 import { createRefusal } from '../../core/refusal.js';
+import { getCancellationLimit } from './cancellationLimit.js';
 import { cancelParcels } from './cancelParcels.js';
 import { loadOrder } from './orderState.js';
 import { runOrderTransaction } from './runOrderTransaction.js';
@@ -10,6 +12,7 @@ export function cancelOrder(context, { orderId }) {
     const { order, parcels } = await loadOrder(transaction, orderId);
     if (order.status === 'cancelled') return;
     if (!canCancelOrder(parcels)) throw createRefusal('orderShipped');
+    await countRateLimitUse(transaction, getCancellationLimit(order.profileId));
     await cancelParcels(transaction, parcels.filter(isUnshipped), {
       actor: 'buyer',
       reason: 'buyerRequest',
