@@ -32,12 +32,13 @@ async function buyReviewAndReturn() {
   const [parcelId] = order.parcelIds;
   const review = { parcelId, lineId: order.lines[0].id, stars: 4, text: NOTE };
   const { reviewId } = await shop.call(person, 'submitReview', review);
-  await shop.call(friend, 'submitReport', {
+  const { reportId } = await shop.call(friend, 'submitReport', {
     kind: 'review',
     targetId: reviewId,
     reason: 'other',
     note: NOTE,
   });
+  await shop.call(operator, 'resolveReport', { reportId, decision: 'dismiss', note: NOTE });
 
   const photos = [await uploadPhoto(shop, person, { purpose: 'return' })];
   const returnRequest = await shop.requestReturn(parcelId, { note: NOTE, photos });
