@@ -10,12 +10,12 @@ const RULE_PATTERNS = [/match \/(?!databases)(\w+)/g, /match \/(?!databases)\w+\
 const SOURCE_PATTERNS = [
   // collection('orders'), collectionGroup('cuts'), collection: 'orders', CHUNK_COLLECTION = 'chunks'
   /collection(?:Group)?(?:\(|: | = )'(\w+)'/gi,
-  // `orders/${id}`, `contacts/contact:${value}`. `xl/` is a directory of a workbook.
-  /`(?!xl\/)(\w+)\/[\w:-]*\$\{/g,
+  // `orders/${id}`, `contacts/contact:${value}`
+  /`(\w+)\/[\w:-]*\$\{/g,
   // `threads/${id}/messages/${messageId}`, `${campaignPath}/cuts/${id}`
   /`(?:\w+\/\$\{[\w.]+|\$\{\w+Path)\}\/(\w+)/g,
-  // SETTINGS_PATH = 'settings/shop', doc('audits/latest')
-  /(?:_PATH = |doc\()'(\w+)\//g,
+  // SETTINGS_PATH = 'settings/shop', doc('audits/latest'). 'xl/' is a directory of a workbook.
+  /(?:_PATH = |doc\()'(?!xl\/)(\w+)\//g,
 ];
 
 const testedCollections = [
