@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
-import { getDocument, listDocuments } from '../../core/documents.js';
+import { getDocuments, listDocuments } from '../../core/documents.js';
 import { createDeviceQuery } from './pushDevices.js';
 
 const PUSH_TIMEOUT_MS = 1500;
@@ -9,9 +9,11 @@ const PUSH_TIMEOUT_MS = 1500;
 const timedOutContexts = new WeakSet();
 
 async function sendPush({ db, services }, profileId, { id, topic, link, text }) {
-  const profile = await getDocument(db, `profiles/${profileId}`);
+  const [[profile], devices] = await Promise.all([
+    getDocuments(db, [`profiles/${profileId}`]),
+    listDocuments(createDeviceQuery(db, profileId)),
+  ]);
   if (!profile?.notifications[topic]) return;
-  const devices = await listDocuments(createDeviceQuery(db, profileId));
   await services.push.send(profileId, {
     ...text[profile.language],
     link,
