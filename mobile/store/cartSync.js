@@ -1,4 +1,5 @@
 import { indexById } from '@fyeka/domain/collections';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { deleteCartLine, saveCartLine, watchCartLines } from '../lib/cart';
 import { useCartStore } from './cartStore';
@@ -23,11 +24,11 @@ function applyServerLines(serverLines) {
     .filter(({ id }) => unsyncedChanges[id])
     .map((line) => (unsyncedChanges[line.id].isGuestChange ? mergeGuestLine(line) : line));
   const syncedLines = serverLines.filter(({ id }) => !unsyncedChanges[id]);
-  useCartStore.setState({
-    lines: [...syncedLines, ...localLines].sort(
-      (first, second) => first.createdAt - second.createdAt,
-    ),
-  });
+  const nextLines = [...syncedLines, ...localLines].sort(
+    (first, second) => first.createdAt - second.createdAt,
+  );
+  // Each uploaded line comes back as a snapshot. Keeping equal `lines` avoids a render for each.
+  useCartStore.setState({ lines: replaceEqualDeep(lines, nextLines) });
 }
 
 async function uploadChange(uid, lineId, change) {

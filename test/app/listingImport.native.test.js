@@ -13,7 +13,10 @@ const ASSET = { name: 'bei.xlsx', uri: 'file:///cache/bei.xlsx', size: 9000 };
 
 test('a picked file is read from its URI', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: [ASSET] });
-  expect(await pickSpreadsheet()).toEqual({ fileName: 'bei.xlsx', base64: `content of ${ASSET.uri}` });
+  expect(await pickSpreadsheet()).toEqual({
+    fileName: 'bei.xlsx',
+    base64: `content of ${ASSET.uri}`,
+  });
 });
 
 test('cancelling the picker gives no file', async () => {
@@ -33,5 +36,7 @@ test('pasted rows are encoded as UTF-8', () => {
 
 test("rows with the same problem are listed together, under the seller's heading", () => {
   const problems = [2, 3, 4, 9].map((row) => ({ row, reason: 'required', field: 'retailPrice' }));
-  expect(describeProblems(problems, { retailPrice: 'Bei' })).toEqual([{ title: 'Rows 2–4, 9 · Bei', message: 'Fill this in.' }]);
+  expect(describeProblems(problems, { retailPrice: 'Bei' })).toEqual([
+    { title: 'Rows 2–4, 9 · Bei', message: 'Fill this in.' },
+  ]);
 });

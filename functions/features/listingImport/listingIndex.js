@@ -6,6 +6,8 @@ import { getEntryKeys } from './matchEntries.js';
 
 const INDEX_FIELDS = ['title', 'titleKey', 'skuKey', 'deleted', 'soldCount'];
 const MAX_DISJUNCTIONS = 30;
+// Firestore's limit on an indexed value. No valid listing has a longer key.
+const MAX_KEY_BYTES = 1500;
 const QUERY_CONCURRENCY = 8;
 // Up to this ratio, one query for the whole store is cheaper than queries by key.
 const MAX_SCANNED_LISTINGS_PER_ENTRY = 10;
@@ -28,7 +30,9 @@ function getStoreQuery({ db, caller }) {
 function buildKeyQueries(query, entries) {
   const entryKeys = entries.map(getEntryKeys);
   return ['id', 'skuKey', 'titleKey'].flatMap((field) => {
-    const values = getUniqueValues(entryKeys.map((keys) => keys[field]));
+    const values = getUniqueValues(entryKeys.map((keys) => keys[field])).filter(
+      (key) => Buffer.byteLength(key) <= MAX_KEY_BYTES,
+    );
     return splitIntoBatches(values, MAX_DISJUNCTIONS).map((batch) =>
       query.where(field, 'in', batch),
     );

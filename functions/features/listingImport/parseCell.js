@@ -38,7 +38,7 @@ export function getCellExcerpt(cell) {
 
 /** A number cell has no separators: its 1.234 is a fraction, while the text '1.234' is 1,234. */
 function parseNumberCell(cell, parseText, fractionReason) {
-  if (typeof cell !== 'number') return parseText(getCellExcerpt(cell));
+  if (typeof cell !== 'number') return parseText(String(cell).slice(0, MAX_EXCERPT_LENGTH));
   const number = Number(cell.toPrecision(SPREADSHEET_PRECISION));
   return Number.isInteger(number) ? parseText(String(number)) : { reason: fractionReason };
 }

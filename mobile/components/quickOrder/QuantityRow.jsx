@@ -43,11 +43,11 @@ export default function QuantityRow({ product, variant, pricedLines, onChangeLin
   const availableQty = getAvailableStock(product, item.variantId);
   const name = formatLineTitle({ title: product.title, variantName: variant?.name });
   const changeQty = (qty) => onChangeLine({ ...item, qty });
-  const hint = joinDetails([
+  const hints = [
     !line && availableQty > 0 && t('listings.stock.count', { stock: availableQty }),
     lastQty && t('quickOrder.lastQty', { qty: lastQty }),
     cartQty && t('quickOrder.cartQty', { qty: cartQty }),
-  ]);
+  ].filter(Boolean);
 
   return (
     <>
@@ -55,11 +55,11 @@ export default function QuantityRow({ product, variant, pricedLines, onChangeLin
         <Column flex>
           {variant && <Text variant="bodyStrong">{variant.name}</Text>}
           {line?.unitPrice > 0 && <LinePrice line={line} />}
-          {hint !== '' && (
-            <Text variant="caption" color="secondary">
+          {hints.map((hint) => (
+            <Text key={hint} variant="caption" color="secondary">
               {hint}
             </Text>
-          )}
+          ))}
         </Column>
         {availableQty > 0 || line ? (
           <Stepper

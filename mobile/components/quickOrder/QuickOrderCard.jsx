@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { SIZES } from '../../constants/theme';
-import { joinDetails } from '../../lib/orderText';
 import ProductPicture from '../shop/ProductPicture';
 import Card from '../ui/Card';
 import ListItem from '../ui/ListItem';
@@ -35,7 +34,7 @@ export default function QuickOrderCard({ product, pricedLines, onChangeLine }) {
           />
         }
         title={product.title}
-        subtitle={joinDetails(prices)}
+        subtitle={prices.join('\n')}
         chevron={false}
         onPress={() => router.push(`/product/${product.id}`)}
       />

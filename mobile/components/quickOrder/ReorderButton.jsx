@@ -1,5 +1,5 @@
 import { listMissingLines } from '@fyeka/domain/reorder';
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useCartActions, useCartLines } from '../../hooks/useCart';
@@ -11,6 +11,7 @@ import ReorderSheet from './ReorderSheet';
 /** Puts the lines of `order` in the cart, after showing any that changed. Other props are Button's. */
 export default function ReorderButton({ order, ...props }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { addLines } = useCartActions();
   const cartLines = useCartLines();
 
@@ -21,7 +22,9 @@ export default function ReorderButton({ order, ...props }) {
   }
 
   const reorder = useReorder((plan) => {
-    if (plan.changes.length === 0 && addToCart(plan)) showToast(t('reorder.nothingChanged'));
+    // The buyer may have left this screen while the prices loaded.
+    if (plan.changes.length > 0 || !navigation.isFocused()) return;
+    if (addToCart(plan)) showToast(t('reorder.nothingChanged'));
   });
 
   function confirmChanges() {
