@@ -69,7 +69,7 @@ test('with-problems.csv imports rows 2 and 8, and reports the others by cause', 
   assert.deepEqual(titles, ['=1+1 offer plates', 'Thermos flask 2L']);
 });
 
-test('a byte-order mark and quoted commas give one product', async () => {
+test('case "Spreadsheet marks": a byte-order mark and quoted commas give one product', async () => {
   const { creations } = await previewRows(['\uFEFFTitle,Price,Stock', '"Sufuria, 5L","25,000",40']);
   assertFields(creations[0], { title: 'Sufuria, 5L', retailPrice: 25_000, stock: 40 });
 });
