@@ -1,5 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import glyphMap from '../../assets/icons/glyphMap.json';
 import { COLORS, ICON_SIZES, TONES } from '../../constants/theme';
+
+// The subset of Ionicons that `npm run build-icons` finds in the source.
+const Ionicons = createIconSet(
+  glyphMap,
+  'ionicons-subset',
+  require('../../assets/icons/ionicons-subset.ttf'),
+);
 
 /** Hidden from screen readers unless it has a `label`. */
 export default function Icon({ name, size = 'md', color = 'text', tone, label }) {
