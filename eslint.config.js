@@ -40,7 +40,7 @@ const APP_IMPORT_BANS = {
     },
     {
       name: '@expo/vector-icons',
-      message: 'The package root bundles every icon font. Import @expo/vector-icons/Ionicons.',
+      message: 'The package root bundles every icon font. Use mobile/components/ui/Icon.',
     },
   ],
   patterns: [
@@ -102,7 +102,11 @@ export default defineConfig([
     },
   },
   {
-    files: ['*.js', '{dev,functions,scripts,test}/**/*.{js,jsx,cjs,mjs}', 'mobile/*.config.js'],
+    files: [
+      '*.js',
+      '{dev,functions,scripts,test}/**/*.{js,jsx,cjs,mjs}',
+      'mobile/{*.config,createMetroConfig}.js',
+    ],
     ignores: ['functions/domain/**'],
     languageOptions: { globals: globals.node },
     // These rules guard Expo's inlining of variables, which does not apply to Node.

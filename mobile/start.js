@@ -1,14 +1,25 @@
 import '@expo/metro-runtime';
+import './lib/i18n';
 
 import { registerRootComponent } from 'expo';
+import * as Linking from 'expo-linking';
 
+import { prefetchScreens } from './components/app/lazyScreens';
+import { prefetchHome } from './hooks/useHome';
 import { setRuntime } from './lib/runtime';
 import { Root } from './Root';
 import { runStartup } from './store/startupStore';
 
+/** Starts the downloads that can proceed while the first screen renders. */
+function startPrefetching() {
+  const launchUrl = Linking.getLinkingURL();
+  if (!launchUrl || !Linking.parse(launchUrl).path) prefetchHome();
+  prefetchScreens();
+}
+
 /** @param {import('./lib/runtime').Runtime} runtime */
 export function startApp(runtime) {
   setRuntime(runtime);
-  runStartup();
+  runStartup({ onRestored: startPrefetching });
   registerRootComponent(Root);
 }

@@ -6,6 +6,7 @@ import { authPersistence } from './authPersistence';
 import { getRuntime } from './runtime';
 
 let firebase;
+let guestFunctions;
 
 function initializeFirebase() {
   const { firebaseConfig, emulators } = getRuntime();
@@ -18,4 +19,10 @@ function initializeFirebase() {
 export function getFirebase() {
   firebase ??= initializeFirebase();
   return firebase;
+}
+
+/** Returns a Functions client that sends no ID token, and so does not wait for Auth to start. */
+export function getGuestFunctions() {
+  guestFunctions ??= getFunctions(initializeApp(getRuntime().firebaseConfig, 'guest'));
+  return guestFunctions;
 }

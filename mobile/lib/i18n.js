@@ -13,8 +13,11 @@ import { loadMessages } from './locales';
 /** Each language is named in itself, so that its speakers can find it from any other. */
 export const LANGUAGE_NAMES = { en: 'English', sw: 'Kiswahili' };
 
-const LANGUAGES = Object.keys(LANGUAGE_NAMES);
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES);
 const FALLBACK_LANGUAGE = 'en';
+
+// The files in the onDemand subdirectories are added by onDemandMessages.js.
+const localeContext = require.context('../locales', true, /^\.\/\w+\/\w+\.json$/);
 
 /** Formats for placeholders, as in `{{total, money}}`. */
 const FORMATS = {
@@ -53,7 +56,10 @@ i18n
     lng: getDeviceLanguage(),
     fallbackLng: FALLBACK_LANGUAGE,
     resources: Object.fromEntries(
-      LANGUAGES.map((language) => [language, { translation: loadMessages(language) }]),
+      LANGUAGES.map((language) => [
+        language,
+        { translation: loadMessages(localeContext, language) },
+      ]),
     ),
     initAsync: false,
     showSupportNotice: false,

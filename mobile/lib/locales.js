@@ -1,5 +1,3 @@
-const localeContext = require.context('../locales', true, /\.json$/);
-
 function mergeMessages(target, source) {
   for (const [key, value] of Object.entries(source)) {
     target[key] = typeof value === 'string' ? value : mergeMessages(target[key] ?? {}, value);
@@ -7,8 +5,8 @@ function mergeMessages(target, source) {
   return target;
 }
 
-/** Deep-merges every file in locales/<language>/ into one tree of messages. */
-export function loadMessages(language) {
+/** Deep-merges the files of `language` in `localeContext`, a `require.context` over locales/. */
+export function loadMessages(localeContext, language) {
   return localeContext
     .keys()
     .filter((filePath) => filePath.startsWith(`./${language}/`))

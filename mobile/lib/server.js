@@ -3,7 +3,7 @@ import { httpsCallableFromURL } from 'firebase/functions';
 
 import { recheckConnection } from './connection';
 import { ServerError } from './errors';
-import { getFirebase } from './firebase';
+import { getFirebase, getGuestFunctions } from './firebase';
 import { getRuntime } from './runtime';
 
 const MAX_ATTEMPTS = 4;
@@ -31,10 +31,12 @@ function waitBeforeRetry(attempt) {
 /**
  * Calls the Cloud Function `name` and resolves to its result, or rejects with a `ServerError`.
  * `unavailable` means that the call changed nothing, so it is retried with the same `input`.
+ * `asGuest` omits the account, which saves a public call the round trips of Auth's start-up.
  */
-export async function callServer(name, input = {}, { timeoutMs } = {}) {
+export async function callServer(name, input = {}, { timeoutMs, asGuest } = {}) {
   const url = `${getRuntime().functionsUrl}${getCallPath(name)}`;
-  const callable = httpsCallableFromURL(getFirebase().functions, url, { timeout: timeoutMs });
+  const functions = asGuest ? getGuestFunctions() : getFirebase().functions;
+  const callable = httpsCallableFromURL(functions, url, { timeout: timeoutMs });
   // The SDK encodes undefined as null, which the server's schemas refuse. JSON omits it.
   const payload = JSON.parse(JSON.stringify(input));
 

@@ -1,3 +1,11 @@
+// Modules are evaluated on first use, but these must erase their stored state at every sign-out.
+import './alertStore';
+import './carrierStore';
+import './cartStore';
+import './chatStore';
+import './checkoutStore';
+import './historyStore';
+
 import { create } from 'zustand';
 
 import { watchUid } from '../lib/account';
@@ -33,9 +41,11 @@ function scheduleBackgroundWork(delayCount = 1) {
   }, BACKGROUND_WORK_DELAY_MS);
 }
 
-export async function runStartup() {
+/** `onRestored` runs once stored state is loaded, before the first screen renders. */
+export async function runStartup({ onRestored }) {
   startConnectionMonitor();
   await Promise.all([restorePersistedStores(), restoreOfflineCache()]);
+  onRestored();
   watchUid(applyUid);
   startLanguageTracking();
   startReferralCapture();

@@ -2,15 +2,15 @@ import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { createLazyScreen } from '../../mobile/components/app/createLazyScreen';
+import { createScreenGroup } from '../../mobile/components/app/createScreenGroup';
 import { renderWithProviders } from './support/render';
 
 function renderScreenThatFailsOnce() {
-  const importScreen = jest
+  const importScreens = jest
     .fn()
     .mockRejectedValueOnce(new Error('Loading module failed.'))
-    .mockResolvedValue({ default: () => <Text>Ledger</Text> });
-  const LazyScreen = createLazyScreen(importScreen);
+    .mockResolvedValue({ LedgerScreen: () => <Text>Ledger</Text> });
+  const LazyScreen = createScreenGroup(importScreens).createScreen('LedgerScreen');
   renderWithProviders(<LazyScreen />);
 }
 

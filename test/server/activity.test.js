@@ -18,7 +18,7 @@ async function getEntryOf(performAction) {
 }
 
 test('every operator call that changes data has an activity text', async () => {
-  const localeUrl = new URL('../../mobile/locales/en/activity.json', import.meta.url);
+  const localeUrl = new URL('../../mobile/locales/en/onDemand/activity.json', import.meta.url);
   const { actions } = JSON.parse(await readFile(localeUrl, 'utf8')).activity;
   const missingNames = Object.keys(callables).filter(
     (name) =>

@@ -1,1 +1,3 @@
-export { default } from '../../components/account/VerifyScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('VerifyScreen');

@@ -1,1 +1,3 @@
-export { default } from '../../components/account/WelcomeScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('WelcomeScreen');

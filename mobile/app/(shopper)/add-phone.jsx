@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import AddPhoneScreen from '../../components/account/AddPhoneScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
 import RequireAccount from '../../components/account/RequireAccount';
+
+const AddPhoneScreen = createPrefetchedScreen('AddPhoneScreen');
 
 export default function AddPhoneRoute() {
   const { t } = useTranslation();

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../components/account/RequireAccount';
-import AddressesScreen from '../../components/addresses/AddressesScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+const AddressesScreen = createPrefetchedScreen('AddressesScreen');
 
 export default function AddressesRoute() {
   const { t } = useTranslation();

@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../components/account/RequireAccount';
-import CheckoutScreen from '../../components/checkout/CheckoutScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+const CheckoutScreen = createPrefetchedScreen('CheckoutScreen');
 
 export default function CheckoutRoute() {
   const { t } = useTranslation();

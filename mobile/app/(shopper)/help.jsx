@@ -1,1 +1,3 @@
-export { default } from '../../components/help/HelpScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('HelpScreen');

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../components/account/RequireAccount';
-import InboxScreen from '../../components/inbox/InboxScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+const InboxScreen = createPrefetchedScreen('InboxScreen');
 
 export default function InboxRoute() {
   const { t } = useTranslation();

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../components/account/RequireAccount';
-import InterestsScreen from '../../components/interests/InterestsScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+const InterestsScreen = createPrefetchedScreen('InterestsScreen');
 
 export default function InterestsRoute() {
   const { t } = useTranslation();

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../components/account/RequireAccount';
-import NotificationSettingsScreen from '../../components/inbox/NotificationSettingsScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+const NotificationSettingsScreen = createPrefetchedScreen('NotificationSettingsScreen');
 
 export default function NotificationSettingsRoute() {
   const { t } = useTranslation();

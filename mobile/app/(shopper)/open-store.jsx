@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../components/account/RequireAccount';
-import { createLazyScreen } from '../../components/app/createLazyScreen';
+import { createOnDemandScreen } from '../../components/app/lazyScreens';
 
-const OpenStoreScreen = createLazyScreen(
-  () => import('../../components/storeAdministration/OpenStoreScreen'),
-);
+const OpenStoreScreen = createOnDemandScreen('OpenStoreScreen');
 
 export default function OpenStoreRoute() {
   const { t } = useTranslation();

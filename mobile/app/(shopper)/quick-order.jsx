@@ -2,8 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../components/account/RequireAccount';
-import BoughtBeforeScreen from '../../components/quickOrder/BoughtBeforeScreen';
-import StoreQuickOrderScreen from '../../components/quickOrder/StoreQuickOrderScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+const BoughtBeforeScreen = createPrefetchedScreen('BoughtBeforeScreen');
+const StoreQuickOrderScreen = createPrefetchedScreen('StoreQuickOrderScreen');
 
 export default function QuickOrderRoute() {
   const { t } = useTranslation();

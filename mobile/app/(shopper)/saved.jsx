@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../components/account/RequireAccount';
-import SavedScreen from '../../components/saved/SavedScreen';
+import { createPrefetchedScreen } from '../../components/app/lazyScreens';
+
+const SavedScreen = createPrefetchedScreen('SavedScreen');
 
 export default function SavedRoute() {
   const { t } = useTranslation();

@@ -1,3 +1,3 @@
-import { createLazyScreen } from '../../components/app/createLazyScreen';
+import { createOnDemandScreen } from '../../components/app/lazyScreens';
 
-export default createLazyScreen(() => import('../../components/accountModeration/AccountsScreen'));
+export default createOnDemandScreen('AccountsScreen');

@@ -1,3 +1,5 @@
+import '../../../mobile/lib/onDemandMessages';
+
 import { notifyManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { cleanup, render, renderHook } from '@testing-library/react-native';
 

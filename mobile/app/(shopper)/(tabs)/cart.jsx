@@ -1,1 +1,3 @@
-export { default } from '../../../components/cart/CartScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('CartScreen');

@@ -1,1 +1,3 @@
-export { default } from '../../../components/deals/DealsScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('DealsScreen');

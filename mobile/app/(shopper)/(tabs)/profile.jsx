@@ -1,1 +1,3 @@
-export { default } from '../../../components/profile/ProfileScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('ProfileScreen');

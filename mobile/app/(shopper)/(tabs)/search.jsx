@@ -1,1 +1,3 @@
-export { default } from '../../../components/search/SearchScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('SearchScreen');

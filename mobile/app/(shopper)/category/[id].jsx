@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import CategoryScreen from '../../../components/search/CategoryScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const CategoryScreen = createPrefetchedScreen('CategoryScreen');
 
 export default function CategoryRoute() {
   const { id } = useLocalSearchParams();

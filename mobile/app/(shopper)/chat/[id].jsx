@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../../components/account/RequireAccount';
-import ThreadScreen from '../../../components/chat/ThreadScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const ThreadScreen = createPrefetchedScreen('ThreadScreen');
 
 export default function ThreadRoute() {
   const { t } = useTranslation();

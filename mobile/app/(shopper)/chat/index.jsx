@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../../components/account/RequireAccount';
-import ThreadsScreen from '../../../components/chat/ThreadsScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const ThreadsScreen = createPrefetchedScreen('ThreadsScreen');
 
 export default function ThreadsRoute() {
   const { t } = useTranslation();

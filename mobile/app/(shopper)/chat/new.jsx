@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../../components/account/RequireAccount';
-import NewThreadScreen from '../../../components/chat/NewThreadScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const NewThreadScreen = createPrefetchedScreen('NewThreadScreen');
 
 export default function NewThreadRoute() {
   const { t } = useTranslation();

@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../../components/account/RequireAccount';
-import OrderScreen from '../../../components/orders/OrderScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const OrderScreen = createPrefetchedScreen('OrderScreen');
 
 export default function OrderRoute() {
   const { t } = useTranslation();

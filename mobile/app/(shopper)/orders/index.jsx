@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../../components/account/RequireAccount';
-import OrdersScreen from '../../../components/orders/OrdersScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const OrdersScreen = createPrefetchedScreen('OrdersScreen');
 
 export default function OrdersRoute() {
   const { t } = useTranslation();

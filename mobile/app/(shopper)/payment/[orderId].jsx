@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../../components/account/RequireAccount';
-import PaymentScreen from '../../../components/payment/PaymentScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const PaymentScreen = createPrefetchedScreen('PaymentScreen');
 
 export default function PaymentRoute() {
   const { t } = useTranslation();

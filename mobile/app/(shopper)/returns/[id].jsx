@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../../components/account/RequireAccount';
-import BuyerReturnScreen from '../../../components/returns/BuyerReturnScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const BuyerReturnScreen = createPrefetchedScreen('BuyerReturnScreen');
 
 export default function BuyerReturnRoute() {
   const { t } = useTranslation();

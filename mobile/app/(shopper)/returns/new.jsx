@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import RequireAccount from '../../../components/account/RequireAccount';
-import NewReturnScreen from '../../../components/returns/NewReturnScreen';
+import { createOnDemandScreen } from '../../../components/app/lazyScreens';
+
+const NewReturnScreen = createOnDemandScreen('NewReturnScreen');
 
 export default function NewReturnRoute() {
   const { t } = useTranslation();

@@ -1,1 +1,3 @@
-export { default } from '../../../components/reviews/ReviewsScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('ReviewsScreen');

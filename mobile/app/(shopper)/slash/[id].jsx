@@ -1,1 +1,3 @@
-export { default } from '../../../components/slash/CampaignScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('CampaignScreen');

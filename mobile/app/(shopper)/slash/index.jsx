@@ -1,1 +1,3 @@
-export { default } from '../../../components/slash/MySlashesScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('MySlashesScreen');

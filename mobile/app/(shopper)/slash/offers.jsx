@@ -1,1 +1,3 @@
-export { default } from '../../../components/slash/SlashOffersScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+export default createPrefetchedScreen('SlashOffersScreen');

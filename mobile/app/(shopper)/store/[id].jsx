@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import StorefrontScreen from '../../../components/storefront/StorefrontScreen';
+import { createPrefetchedScreen } from '../../../components/app/lazyScreens';
+
+const StorefrontScreen = createPrefetchedScreen('StorefrontScreen');
 
 export default function StoreRoute() {
   const { id } = useLocalSearchParams();

@@ -1,3 +1,3 @@
-import { createLazyScreen } from '../../../components/app/createLazyScreen';
+import { createOnDemandScreen } from '../../../components/app/lazyScreens';
 
-export default createLazyScreen(() => import('../../../components/dealAdmin/OperatorDealsScreen'));
+export default createOnDemandScreen('OperatorDealsScreen');

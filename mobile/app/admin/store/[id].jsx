@@ -1,5 +1,3 @@
-import { createLazyScreen } from '../../../components/app/createLazyScreen';
+import { createOnDemandScreen } from '../../../components/app/lazyScreens';
 
-export default createLazyScreen(
-  () => import('../../../components/storeAdministration/AdminStoreScreen'),
-);
+export default createOnDemandScreen('AdminStoreScreen');

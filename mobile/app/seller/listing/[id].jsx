@@ -1,3 +1,3 @@
-import { createLazyScreen } from '../../../components/app/createLazyScreen';
+import { createOnDemandScreen } from '../../../components/app/lazyScreens';
 
-export default createLazyScreen(() => import('../../../components/listings/ListingEditorScreen'));
+export default createOnDemandScreen('ListingEditorScreen');

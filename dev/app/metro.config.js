@@ -1,0 +1,3 @@
+const createMetroConfig = require('@fyeka/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
