@@ -1,3 +1,5 @@
+import '../../../mobile/lib/onDemandMessages';
+
 import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
