@@ -69,6 +69,10 @@ const LEG_BUILDERS = {
     debitAccount('payout', amount, payoutId),
     creditAccount(account, amount, ownerId),
   ],
+  balanceWaived: ({ account, ownerId, amount }) => [
+    debitAccount(account, amount, ownerId),
+    creditAccount('feeIncome', amount),
+  ],
   debtRepaid: ({ storeId, amount }) => [
     debitAccount('cash', amount),
     creditAccount('sellerAvailable', amount, storeId),

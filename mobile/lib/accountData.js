@@ -30,7 +30,7 @@ export async function shareAccountData() {
 
 export const checkAccountDeletion = () => callServer('checkAccountDeletion');
 
-export async function deleteAccount() {
-  await callServer('deleteAccount');
+export async function deleteAccount(input) {
+  await callServer('deleteAccount', input);
   await signOutUser();
 }

@@ -44,6 +44,23 @@ test('a balance prevents deletion, and the refusal names it', async () => {
   await assertRefused(deleteAccount(earner), 'deletionEarningsOwed', { amount: 12_000 });
 });
 
+test('a balance below the minimum payout is not waived without its exact amount', async () => {
+  const { shop, earner, completeSale } = await createFixture();
+  await completeSale([100_000]);
+  const deletion = shop.call(earner, 'deleteAccount', { waivedAmount: 2000 });
+  await assertRefused(deletion, 'deletionSmallBalance', { amount: 3000 });
+});
+
+test('waived balances leave nothing owed and the audit clean', async () => {
+  const { shop, operator, seller, earner, completeSale } = await createFixture();
+  await completeSale([5000]);
+  await shop.call(earner, 'deleteAccount', { waivedAmount: 150 });
+  await shop.call(seller, 'deleteAccount', { waivedAmount: 7750 });
+  const { balances } = await shop.call(operator, 'getOverview');
+  assert.deepEqual([balances.owedToEarners, balances.owedToSellers], [0, 0]);
+  await shop.assertAuditIsClean();
+});
+
 test("a store's debt prevents deletion", async () => {
   const { seller, completeSale, deleteAccount } = await createFixture();
   await completeSale([100_000], { paymentMethod: 'cod' });

@@ -7,6 +7,7 @@ import { getContactPath } from '../accounts/profiles.js';
 import { getOpenOrderCountsPath } from '../orders/openOrderCounts.js';
 import { findDeletionProblems } from './deletionProblems.js';
 import { erasePersonalData } from './erasePersonalData.js';
+import { waiveSmallBalances } from './smallBalances.js';
 
 const ERASURE_TIMEOUT_MS = 15 * SECOND_MS;
 const MAX_DELETES_PER_QUERY = 200;
@@ -28,10 +29,12 @@ function closeStore(transaction, storeId) {
 }
 
 /** Removes the account, and returns the record of the erasure that remains to be done. */
-async function closeAccount(transaction) {
+async function closeAccount(transaction, waivedAmount) {
   const profile = await transaction.getRequired(`profiles/${transaction.context.caller.id}`);
-  const [problem] = await findDeletionProblems(transaction, profile);
-  throwIfProblem(problem);
+  const problems = await findDeletionProblems(transaction, profile);
+  const isWaived = ({ isWaivable, amount }) => isWaivable && amount === waivedAmount;
+  throwIfProblem(problems.find((problem) => !isWaived(problem)));
+  await waiveSmallBalances(transaction, profile);
 
   const { id, storeId } = profile;
   // placeOrder reads the address and the store in its transaction, so none can follow this one.
@@ -48,11 +51,18 @@ async function closeAccount(transaction) {
   return transaction.create(`accountDeletions/${id}`, { storeId, createdAt: transaction.now });
 }
 
-/** Deletes the caller's account at once, then erases the copies of its personal data. */
-export async function deleteAccount(context) {
+/**
+ * Deletes the caller's account at once, then erases the copies of its personal data.
+ * `waivedAmount` must equal the caller's balances below the minimum payout, if there are any.
+ */
+export async function deleteAccount(context, { waivedAmount }) {
   const { id } = context.caller;
   const queueKeys = [`profiles/${id}`, getOpenOrderCountsPath(id)];
-  const deletion = await runTransaction(context, closeAccount, { queueKeys });
+  const deletion = await runTransaction(
+    context,
+    (transaction) => closeAccount(transaction, waivedAmount),
+    { queueKeys },
+  );
   try {
     await pTimeout(erasePersonalData(context, deletion), { milliseconds: ERASURE_TIMEOUT_MS });
   } catch (error) {

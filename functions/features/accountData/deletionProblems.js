@@ -1,7 +1,10 @@
+import { sumBy } from '@fyeka/domain/collections';
 import { UNDELIVERED_STATUSES } from '@fyeka/domain/orderStatus';
+import { MIN_PAYOUT_AMOUNT } from '@fyeka/domain/payouts';
 import { getNetBalance } from '@fyeka/domain/store';
 import { isOperator } from '../../core/callable.js';
 import { runTransaction } from '../../core/transaction.js';
+import { listSmallBalances } from './smallBalances.js';
 
 const IS_UNDELIVERED = ['status', 'in', UNDELIVERED_STATUSES];
 const IS_OPEN = ['isOpen', '==', true];
@@ -50,10 +53,18 @@ async function findBalanceProblems(transaction, { id, storeId }) {
   const storeAmount = storeId
     ? getNetBalance(await transaction.get(`storeBalances/${storeId}`))
     : 0;
+  const smallBalances = await listSmallBalances(transaction, { id, storeId });
+  const smallAmount = sumBy(smallBalances, ({ amount }) => amount);
   return [
-    earnerAmount > 0 && { reason: 'deletionEarningsOwed', amount: earnerAmount },
-    storeAmount > 0 && { reason: 'deletionStoreOwed', amount: storeAmount },
+    earnerAmount >= MIN_PAYOUT_AMOUNT && { reason: 'deletionEarningsOwed', amount: earnerAmount },
+    storeAmount >= MIN_PAYOUT_AMOUNT && { reason: 'deletionStoreOwed', amount: storeAmount },
     storeAmount < 0 && { reason: 'deletionStoreOwes', amount: -storeAmount },
+    smallAmount > 0 && {
+      reason: 'deletionSmallBalance',
+      amount: smallAmount,
+      minimum: MIN_PAYOUT_AMOUNT,
+      isWaivable: true,
+    },
   ];
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emptySchema } from '../../core/schemas.js';
+import { amountSchema, emptySchema } from '../../core/schemas.js';
 import { deleteAccount } from './deleteAccount.js';
 import { checkAccountDeletion } from './deletionProblems.js';
 import { finishAccountDeletions } from './erasePersonalData.js';
@@ -12,11 +12,12 @@ const pagePositionSchema = z.strictObject({
   cursor: z.string().regex(DOCUMENT_PATH),
 });
 const exportSchema = z.strictObject({ after: pagePositionSchema.nullish() });
+const deleteAccountSchema = z.strictObject({ waivedAmount: amountSchema.default(0) });
 
 export const callables = {
   exportAccountData: { roles: ['shopper'], schema: exportSchema, run: exportAccountData },
   checkAccountDeletion: { roles: ['shopper'], schema: emptySchema, run: checkAccountDeletion },
-  deleteAccount: { roles: ['shopper'], schema: emptySchema, run: deleteAccount },
+  deleteAccount: { roles: ['shopper'], schema: deleteAccountSchema, run: deleteAccount },
 };
 
 export const jobs = {

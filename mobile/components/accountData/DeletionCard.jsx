@@ -53,19 +53,21 @@ function ProblemList({ problems }) {
   );
 }
 
-function DeleteButton({ onDelete }) {
+function DeleteButton({ waivedAmount, onDelete }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
-      title: t('accountData.confirm.title'),
+      title: t(`accountData.confirm.${waivedAmount > 0 ? 'waiverTitle' : 'title'}`, {
+        waivedAmount,
+      }),
       message: t('accountData.confirm.message'),
       confirmLabel: t('accountData.confirm.action'),
       cancelLabel: t('accountData.confirm.keep'),
       isDestructive: true,
     });
-    if (isConfirmed) onDelete();
+    if (isConfirmed) onDelete({ waivedAmount });
   }
 
   return (
@@ -75,6 +77,17 @@ function DeleteButton({ onDelete }) {
       disabled={!isOnline}
       onPress={confirmDeletion}
     />
+  );
+}
+
+function DeletionStep({ problems, onDelete }) {
+  if (problems.some(({ isWaivable }) => !isWaivable)) return <ProblemList problems={problems} />;
+  const [smallBalance] = problems;
+  return (
+    <>
+      {smallBalance && <Notice tone="waiting" message={getErrorMessage(smallBalance)} />}
+      <DeleteButton waivedAmount={smallBalance?.amount ?? 0} onDelete={onDelete} />
+    </>
   );
 }
 
@@ -96,13 +109,7 @@ export default function DeletionCard({ onDelete }) {
         ))}
       </Column>
       <QueryView query={query} skeleton={<Skeleton height={SIZES.button} radius="button" />}>
-        {({ problems }) =>
-          problems.length > 0 ? (
-            <ProblemList problems={problems} />
-          ) : (
-            <DeleteButton onDelete={onDelete} />
-          )
-        }
+        {({ problems }) => <DeletionStep problems={problems} onDelete={onDelete} />}
       </QueryView>
     </Card>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDayAndMonth } from '../../lib/dates';
 import BarChart from '../ui/BarChart';
 import Card from '../ui/Card';
+import Column from '../ui/Column';
 import Text from '../ui/Text';
 import ValueRow from '../ui/ValueRow';
 
@@ -26,7 +27,10 @@ export default function DailyChartCard({ days, field, formatValue }) {
     <Card grow>
       <ValueRow variant="total" label={title} value={formatValue(total)} />
       {total > 0 ? (
-        <BarChart data={points} label={title} formatValue={formatValue} />
+        // The padding leaves room for the date under the first bar.
+        <Column padding="sm">
+          <BarChart data={points} label={title} formatValue={formatValue} />
+        </Column>
       ) : (
         <Text color="secondary">{t(`overview.${field}.empty`)}</Text>
       )}
