@@ -73,6 +73,14 @@ const REACT_NATIVE_GLOBALS = {
   XMLHttpRequest: 'readonly',
 };
 
+// These are the slowest rules, and only code with components needs them.
+const NO_REACT_RULES = Object.fromEntries(
+  expoConfig
+    .flatMap(({ rules = {} }) => Object.keys(rules))
+    .filter((name) => /^react(-hooks)?\//.test(name))
+    .map((name) => [name, 'off']),
+);
+
 export default defineConfig([
   globalIgnores(['**/.expo', '**/dist', '**/build', '.dev-data', 'test-results']),
   expoConfig,
@@ -117,9 +125,14 @@ export default defineConfig([
     languageOptions: { globals: { document: 'readonly', window: 'readonly' } },
   },
   {
+    files: ['{dev,functions,scripts,test}/**/*.{js,cjs,mjs}'],
+    ignores: ['{dev,test}/app/**'],
+    rules: NO_REACT_RULES,
+  },
+  {
     files: ['test/browser/**/*.js'],
-    // A Playwright fixture must destructure its first parameter, and its `use` is not React's hook.
-    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    // A Playwright fixture must destructure its first parameter.
+    rules: { 'no-empty-pattern': 'off' },
   },
   { files: ['test/app/**/*.{js,jsx,cjs}'], languageOptions: { globals: globals.jest } },
   {

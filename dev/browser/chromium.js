@@ -1,5 +1,24 @@
 import { findChromium } from '../lib/prerequisites.js';
 
+const DISABLED_FEATURES = [
+  // Each new context would spend over a second of CPU on preloading the address bar's pages.
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright disables these with its own --disable-features, which ours replaces.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+];
+
 export function getLaunchOptions() {
   return {
     executablePath: findChromium(),
@@ -9,6 +28,7 @@ export function getLaunchOptions() {
       '--no-proxy-server',
       '--disable-quic',
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
     ],
   };
 }
