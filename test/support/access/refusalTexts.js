@@ -9,7 +9,8 @@ function readErrorTexts(language) {
   const directory = path.join(ROOT_DIRECTORY, 'mobile/locales', language);
   const readErrors = (fileName) =>
     JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).errors;
-  return Object.assign({}, ...readdirSync(directory).map(readErrors));
+  const fileNames = readdirSync(directory, { recursive: true });
+  return Object.assign({}, ...fileNames.filter((name) => name.endsWith('.json')).map(readErrors));
 }
 
 const ERROR_TEXTS = { en: readErrorTexts('en'), sw: readErrorTexts('sw') };
