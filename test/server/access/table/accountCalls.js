@@ -14,7 +14,7 @@ export const ACCOUNT_CALLS = [
     ({ thread }) => ({ after: { section: 'messages', cursor: `threads/${thread.id}/messages/0` } }),
   ],
   ['checkAccountDeletion', ANY_ACCOUNT],
-  ['deleteAccount', ANY_ACCOUNT],
+  ['deleteAccount', ANY_ACCOUNT, () => ({ waivedAmount: 0 })],
   ['markInboxRead', ANY_ACCOUNT],
   ['registerDevice', ANY_ACCOUNT, () => ({ token: 'another-token', platform: 'ios' })],
   ['listSavedProducts', ANY_ACCOUNT, ({ now }) => ({ cursor: [now, 'a'] })],
