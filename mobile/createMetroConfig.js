@@ -1,6 +1,6 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-/** Inline requires evaluate each module on first use, so start-up runs only what it needs. */
+/** Inline requires evaluate a named import on first use, which keeps most libraries out of start-up. */
 module.exports = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.transformer.getTransformOptions = async () => ({

@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import * as Linking from 'expo-linking';
 
 import { prefetchScreens } from './components/app/lazyScreens';
+import { prefetchIconFont } from './components/ui/Icon';
 import { prefetchHome } from './hooks/useHome';
 import { setRuntime } from './lib/runtime';
 import { Root } from './Root';
@@ -14,6 +15,7 @@ import { runStartup } from './store/startupStore';
 function startPrefetching() {
   const launchUrl = Linking.getLinkingURL();
   if (!launchUrl || !Linking.parse(launchUrl).path) prefetchHome();
+  prefetchIconFont();
   prefetchScreens();
 }
 

@@ -5,11 +5,13 @@ import { Text } from 'react-native';
 import { createScreenGroup } from '../../mobile/components/app/createScreenGroup';
 import { renderWithProviders } from './support/render';
 
+const LedgerScreen = () => <Text>Ledger</Text>;
+
 function renderScreenThatFailsOnce() {
   const importScreens = jest
     .fn()
     .mockRejectedValueOnce(new Error('Loading module failed.'))
-    .mockResolvedValue({ LedgerScreen: () => <Text>Ledger</Text> });
+    .mockResolvedValue({ SCREEN_LOADERS: { LedgerScreen: () => ({ default: LedgerScreen }) } });
   const LazyScreen = createScreenGroup(importScreens).createScreen('LedgerScreen');
   renderWithProviders(<LazyScreen />);
 }

@@ -22,7 +22,7 @@ function listMatches(filePaths, pattern) {
 function listImportedModules(entryPaths) {
   const modulePaths = new Set(entryPaths);
   for (const modulePath of modulePaths) {
-    for (const specifier of listMatches([modulePath], /(?:from|import) '(\.[^']+)'/g)) {
+    for (const specifier of listMatches([modulePath], /(?:from |import |require\()'(\.[^']+)'/g)) {
       const basePath = path.resolve(path.dirname(modulePath), specifier);
       const importedPath = [`${basePath}.js`, `${basePath}.jsx`].find(existsSync);
       if (importedPath) modulePaths.add(importedPath);
@@ -39,13 +39,10 @@ for (const [factoryName, fileName] of [
   ['createPrefetchedScreen', 'prefetchedScreens.js'],
   ['createOnDemandScreen', 'onDemandScreens.js'],
 ]) {
-  test(`${fileName} exports exactly the screens that routes pass to ${factoryName}`, () => {
+  test(`${fileName} lists exactly the screens that routes pass to ${factoryName}`, () => {
     const routeNames = listMatches(listFiles('app'), new RegExp(`${factoryName}\\('(\\w+)'`, 'g'));
-    const exportedNames = listMatches(
-      [getAppPath('components/app', fileName)],
-      /default as (\w+)/g,
-    );
-    assert.deepEqual(new Set(routeNames), new Set(exportedNames));
+    const listedNames = listMatches([getAppPath('components/app', fileName)], /(\w+): \(\) =>/g);
+    assert.deepEqual(new Set(routeNames), new Set(listedNames));
   });
 }
 

@@ -24,16 +24,18 @@ function LoadingScreen({ hasFailed, onLoad }) {
 }
 
 /**
- * Makes route components of the screens that `importScreens()` exports, which on web are a separate
- * download. Unlike `React.lazy`, they retry a failed import on request and after a reconnection.
+ * Makes route components from the `SCREEN_LOADERS` of `importScreens()`, which on web is a separate
+ * download. Each loader evaluates its screen's module on first use. Unlike `React.lazy`, a route
+ * retries a failed import on request and after a reconnection.
  */
 export function createScreenGroup(importScreens) {
-  const useGroupStore = create(() => ({ screens: null, hasFailed: false }));
+  const useGroupStore = create(() => ({ loaders: null, hasFailed: false }));
 
   async function loadScreens() {
     useGroupStore.setState({ hasFailed: false });
     try {
-      useGroupStore.setState({ screens: await importScreens() });
+      const { SCREEN_LOADERS } = await importScreens();
+      useGroupStore.setState({ loaders: SCREEN_LOADERS });
     } catch (error) {
       console.warn('A screen module failed to load.', error);
       useGroupStore.setState({ hasFailed: true });
@@ -42,9 +44,9 @@ export function createScreenGroup(importScreens) {
 
   function createScreen(screenName) {
     return function LazyScreen(props) {
-      const { screens, hasFailed } = useGroupStore();
-      if (!screens) return <LoadingScreen hasFailed={hasFailed} onLoad={loadScreens} />;
-      const LoadedScreen = screens[screenName];
+      const { loaders, hasFailed } = useGroupStore();
+      if (!loaders) return <LoadingScreen hasFailed={hasFailed} onLoad={loadScreens} />;
+      const LoadedScreen = loaders[screenName]().default;
       return <LoadedScreen {...props} />;
     };
   }

@@ -5,10 +5,10 @@ import { createScreenGroup } from './createScreenGroup';
 const prefetchedGroup = createScreenGroup(() => import('./prefetchedScreens'));
 const onDemandGroup = createScreenGroup(() => import('./onDemandScreens'));
 
-/** Returns a route component for the export `screenName` of prefetchedScreens.js. */
+/** Returns a route component for the entry `screenName` of prefetchedScreens.js. */
 export const createPrefetchedScreen = prefetchedGroup.createScreen;
 
-/** Returns a route component for the export `screenName` of onDemandScreens.js. */
+/** Returns a route component for the entry `screenName` of onDemandScreens.js. */
 export const createOnDemandScreen = onDemandGroup.createScreen;
 
 /** Loads the shopper's screens ahead of their use, so that they also open offline. */

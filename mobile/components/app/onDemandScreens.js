@@ -1,42 +1,44 @@
 // The screens that most shoppers never open. On web they are one download, begun on first use.
 import '../../lib/onDemandMessages';
 
-export { default as AccountDataScreen } from '../accountData/AccountDataScreen';
-export { default as AccountsScreen } from '../accountModeration/AccountsScreen';
-export { default as ActivityScreen } from '../activity/ActivityScreen';
-export { default as AdminCategoriesScreen } from '../categories/AdminCategoriesScreen';
-export { default as FlashSaleFormScreen } from '../dealAdmin/FlashSaleFormScreen';
-export { default as OperatorDealsScreen } from '../dealAdmin/OperatorDealsScreen';
-export { default as VoucherFormScreen } from '../dealAdmin/VoucherFormScreen';
-export { default as EarnScreen } from '../earn/EarnScreen';
-export { default as SellerOrdersScreen } from '../fulfilment/SellerOrdersScreen';
-export { default as SellerParcelScreen } from '../fulfilment/SellerParcelScreen';
-export { default as LedgerScreen } from '../ledgerExport/LedgerScreen';
-export { default as ImportScreen } from '../listingImport/ImportScreen';
-export { default as ListingEditorScreen } from '../listings/ListingEditorScreen';
-export { default as SellerListingsScreen } from '../listings/SellerListingsScreen';
-export { default as AdminOrderScreen } from '../orderAdministration/AdminOrderScreen';
-export { default as OrderSearchScreen } from '../orderAdministration/OrderSearchScreen';
-export { default as OverviewScreen } from '../overview/OverviewScreen';
-export { default as PayoutQueueScreen } from '../payouts/PayoutQueueScreen';
-export { default as DisputeQueueScreen } from '../queues/DisputeQueueScreen';
-export { default as QueuesScreen } from '../queues/QueuesScreen';
-export { default as RefundQueueScreen } from '../queues/RefundQueueScreen';
-export { default as TransferQueueScreen } from '../queues/TransferQueueScreen';
-export { default as ReportQueueScreen } from '../reports/ReportQueueScreen';
-export { default as DisputeScreen } from '../returns/DisputeScreen';
-export { default as NewReturnScreen } from '../returns/NewReturnScreen';
-export { default as SellerReturnScreen } from '../returns/SellerReturnScreen';
-export { default as SellerReturnsScreen } from '../returns/SellerReturnsScreen';
-export { default as ExportScreen } from '../sellerExports/ExportScreen';
-export { default as DebtQueueScreen } from '../sellerMoney/DebtQueueScreen';
-export { default as SellerMoneyScreen } from '../sellerMoney/SellerMoneyScreen';
-export { default as SettingSectionScreen } from '../shopSettings/SettingSectionScreen';
-export { default as SettingsScreen } from '../shopSettings/SettingsScreen';
-export { default as SlashRuleScreen } from '../slash/SlashRuleScreen';
-export { default as AdminStoreScreen } from '../storeAdministration/AdminStoreScreen';
-export { default as AdminStoresScreen } from '../storeAdministration/AdminStoresScreen';
-export { default as OpenStoreScreen } from '../storeAdministration/OpenStoreScreen';
-export { default as SellerMoreScreen } from '../storeAdministration/SellerMoreScreen';
-export { default as StoreSettingsScreen } from '../storeAdministration/StoreSettingsScreen';
-export { default as TodayScreen } from '../today/TodayScreen';
+export const SCREEN_LOADERS = {
+  AccountDataScreen: () => require('../accountData/AccountDataScreen'),
+  AccountsScreen: () => require('../accountModeration/AccountsScreen'),
+  ActivityScreen: () => require('../activity/ActivityScreen'),
+  AdminCategoriesScreen: () => require('../categories/AdminCategoriesScreen'),
+  FlashSaleFormScreen: () => require('../dealAdmin/FlashSaleFormScreen'),
+  OperatorDealsScreen: () => require('../dealAdmin/OperatorDealsScreen'),
+  VoucherFormScreen: () => require('../dealAdmin/VoucherFormScreen'),
+  EarnScreen: () => require('../earn/EarnScreen'),
+  SellerOrdersScreen: () => require('../fulfilment/SellerOrdersScreen'),
+  SellerParcelScreen: () => require('../fulfilment/SellerParcelScreen'),
+  LedgerScreen: () => require('../ledgerExport/LedgerScreen'),
+  ImportScreen: () => require('../listingImport/ImportScreen'),
+  ListingEditorScreen: () => require('../listings/ListingEditorScreen'),
+  SellerListingsScreen: () => require('../listings/SellerListingsScreen'),
+  AdminOrderScreen: () => require('../orderAdministration/AdminOrderScreen'),
+  OrderSearchScreen: () => require('../orderAdministration/OrderSearchScreen'),
+  OverviewScreen: () => require('../overview/OverviewScreen'),
+  PayoutQueueScreen: () => require('../payouts/PayoutQueueScreen'),
+  DisputeQueueScreen: () => require('../queues/DisputeQueueScreen'),
+  QueuesScreen: () => require('../queues/QueuesScreen'),
+  RefundQueueScreen: () => require('../queues/RefundQueueScreen'),
+  TransferQueueScreen: () => require('../queues/TransferQueueScreen'),
+  ReportQueueScreen: () => require('../reports/ReportQueueScreen'),
+  DisputeScreen: () => require('../returns/DisputeScreen'),
+  NewReturnScreen: () => require('../returns/NewReturnScreen'),
+  SellerReturnScreen: () => require('../returns/SellerReturnScreen'),
+  SellerReturnsScreen: () => require('../returns/SellerReturnsScreen'),
+  ExportScreen: () => require('../sellerExports/ExportScreen'),
+  DebtQueueScreen: () => require('../sellerMoney/DebtQueueScreen'),
+  SellerMoneyScreen: () => require('../sellerMoney/SellerMoneyScreen'),
+  SettingSectionScreen: () => require('../shopSettings/SettingSectionScreen'),
+  SettingsScreen: () => require('../shopSettings/SettingsScreen'),
+  SlashRuleScreen: () => require('../slash/SlashRuleScreen'),
+  AdminStoreScreen: () => require('../storeAdministration/AdminStoreScreen'),
+  AdminStoresScreen: () => require('../storeAdministration/AdminStoresScreen'),
+  OpenStoreScreen: () => require('../storeAdministration/OpenStoreScreen'),
+  SellerMoreScreen: () => require('../storeAdministration/SellerMoreScreen'),
+  StoreSettingsScreen: () => require('../storeAdministration/StoreSettingsScreen'),
+  TodayScreen: () => require('../today/TodayScreen'),
+};

@@ -1,31 +1,33 @@
 // The shopper's screens beyond Home and Product. On web they are one download, begun at start-up.
-export { default as AddPhoneScreen } from '../account/AddPhoneScreen';
-export { default as SignInScreen } from '../account/SignInScreen';
-export { default as VerifyScreen } from '../account/VerifyScreen';
-export { default as WelcomeScreen } from '../account/WelcomeScreen';
-export { default as AddressesScreen } from '../addresses/AddressesScreen';
-export { default as CartScreen } from '../cart/CartScreen';
-export { default as NewThreadScreen } from '../chat/NewThreadScreen';
-export { default as ThreadScreen } from '../chat/ThreadScreen';
-export { default as ThreadsScreen } from '../chat/ThreadsScreen';
-export { default as CheckoutScreen } from '../checkout/CheckoutScreen';
-export { default as DealsScreen } from '../deals/DealsScreen';
-export { default as HelpScreen } from '../help/HelpScreen';
-export { default as InboxScreen } from '../inbox/InboxScreen';
-export { default as NotificationSettingsScreen } from '../inbox/NotificationSettingsScreen';
-export { default as InterestsScreen } from '../interests/InterestsScreen';
-export { default as OrderScreen } from '../orders/OrderScreen';
-export { default as OrdersScreen } from '../orders/OrdersScreen';
-export { default as PaymentScreen } from '../payment/PaymentScreen';
-export { default as ProfileScreen } from '../profile/ProfileScreen';
-export { default as BoughtBeforeScreen } from '../quickOrder/BoughtBeforeScreen';
-export { default as StoreQuickOrderScreen } from '../quickOrder/StoreQuickOrderScreen';
-export { default as BuyerReturnScreen } from '../returns/BuyerReturnScreen';
-export { default as ReviewsScreen } from '../reviews/ReviewsScreen';
-export { default as SavedScreen } from '../saved/SavedScreen';
-export { default as CategoryScreen } from '../search/CategoryScreen';
-export { default as SearchScreen } from '../search/SearchScreen';
-export { default as CampaignScreen } from '../slash/CampaignScreen';
-export { default as MySlashesScreen } from '../slash/MySlashesScreen';
-export { default as SlashOffersScreen } from '../slash/SlashOffersScreen';
-export { default as StorefrontScreen } from '../storefront/StorefrontScreen';
+export const SCREEN_LOADERS = {
+  AddPhoneScreen: () => require('../account/AddPhoneScreen'),
+  SignInScreen: () => require('../account/SignInScreen'),
+  VerifyScreen: () => require('../account/VerifyScreen'),
+  WelcomeScreen: () => require('../account/WelcomeScreen'),
+  AddressesScreen: () => require('../addresses/AddressesScreen'),
+  CartScreen: () => require('../cart/CartScreen'),
+  NewThreadScreen: () => require('../chat/NewThreadScreen'),
+  ThreadScreen: () => require('../chat/ThreadScreen'),
+  ThreadsScreen: () => require('../chat/ThreadsScreen'),
+  CheckoutScreen: () => require('../checkout/CheckoutScreen'),
+  DealsScreen: () => require('../deals/DealsScreen'),
+  HelpScreen: () => require('../help/HelpScreen'),
+  InboxScreen: () => require('../inbox/InboxScreen'),
+  NotificationSettingsScreen: () => require('../inbox/NotificationSettingsScreen'),
+  InterestsScreen: () => require('../interests/InterestsScreen'),
+  OrderScreen: () => require('../orders/OrderScreen'),
+  OrdersScreen: () => require('../orders/OrdersScreen'),
+  PaymentScreen: () => require('../payment/PaymentScreen'),
+  ProfileScreen: () => require('../profile/ProfileScreen'),
+  BoughtBeforeScreen: () => require('../quickOrder/BoughtBeforeScreen'),
+  StoreQuickOrderScreen: () => require('../quickOrder/StoreQuickOrderScreen'),
+  BuyerReturnScreen: () => require('../returns/BuyerReturnScreen'),
+  ReviewsScreen: () => require('../reviews/ReviewsScreen'),
+  SavedScreen: () => require('../saved/SavedScreen'),
+  CategoryScreen: () => require('../search/CategoryScreen'),
+  SearchScreen: () => require('../search/SearchScreen'),
+  CampaignScreen: () => require('../slash/CampaignScreen'),
+  MySlashesScreen: () => require('../slash/MySlashesScreen'),
+  SlashOffersScreen: () => require('../slash/SlashOffersScreen'),
+  StorefrontScreen: () => require('../storefront/StorefrontScreen'),
+};

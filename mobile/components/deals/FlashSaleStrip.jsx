@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDealsByStatus } from '../../hooks/useDeals';
@@ -9,7 +10,7 @@ import SectionHeader from '../ui/SectionHeader';
 import FlashSaleCard from './FlashSaleCard';
 
 /** The countdown is that of the first sale to end; a card that ends later shows its own end. */
-export default function FlashSaleStrip({ flashSales }) {
+function FlashSaleStrip({ flashSales }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { liveDeals } = useDealsByStatus(flashSales);
@@ -30,3 +31,5 @@ export default function FlashSaleStrip({ flashSales }) {
     </>
   );
 }
+
+export default memo(FlashSaleStrip);

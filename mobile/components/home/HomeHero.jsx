@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import UnreadButton from '../inbox/UnreadButton';
@@ -7,7 +8,7 @@ import Logo from '../ui/Logo';
 import Row from '../ui/Row';
 import SearchField from '../ui/SearchField';
 
-export default function HomeHero() {
+function HomeHero() {
   const { t } = useTranslation();
   return (
     <Hero>
@@ -25,3 +26,5 @@ export default function HomeHero() {
     </Hero>
   );
 }
+
+export default memo(HomeHero);

@@ -1,6 +1,8 @@
 import { getCategoryName, getRootCategoryId } from '@fyeka/domain/categories';
 import { router } from 'expo-router';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { useHome } from '../../hooks/useHome';
 import { useRecommendations } from '../../hooks/useRecommendations';
@@ -85,16 +87,30 @@ function HomeList({ home, feed, onRefresh }) {
   );
 }
 
+// Home renders on each change of focus, and a query result is a new object on each render.
+const MemoizedHomeList = memo(
+  HomeList,
+  (previous, next) =>
+    previous.home === next.home &&
+    previous.onRefresh === next.onRefresh &&
+    shallow(previous.feed, next.feed),
+);
+
 export default function HomeScreen() {
   // Both queries start here, so that they share one round trip.
   const homeQuery = useHome();
   const feed = useRecommendations();
-  const refreshHome = () => Promise.all([homeQuery.refetch(), feed.isEnabled && feed.refetch()]);
+  const { refetch: refetchHome } = homeQuery;
+  const { refetch: refetchFeed, isEnabled: hasFeed } = feed;
+  const refreshHome = useCallback(
+    () => Promise.all([refetchHome(), hasFeed && refetchFeed()]),
+    [refetchHome, refetchFeed, hasFeed],
+  );
 
   return (
     <Screen scroll={false} padded={!homeQuery.data} width="wide" header={<HomeHero />}>
       <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
-        {(home) => <HomeList home={home} feed={feed} onRefresh={refreshHome} />}
+        {(home) => <MemoizedHomeList home={home} feed={feed} onRefresh={refreshHome} />}
       </QueryView>
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { formatMoney } from '@fyeka/domain/money';
 import { router } from 'expo-router';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,12 +22,12 @@ import ProductHeading from './ProductHeading';
 import ProductToolbar from './ProductToolbar';
 
 /** What the tapped card already knew, shown until the page arrives. */
-function ProductPreview({ preview, query }) {
+function ProductPreview({ preview, query, isFirstFrame }) {
   return (
     <>
       <ProductHeading product={preview} />
       <Text variant="display">{formatMoney(preview.price)}</Text>
-      <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />} />
+      {!isFirstFrame && <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />} />}
     </>
   );
 }
@@ -54,12 +55,14 @@ function MissingProductScreen({ query }) {
 export default function ProductScreen({ productId }) {
   const insets = useSafeAreaInsets();
   const query = useProductPage(productId);
-  const page = query.data;
+  const preview = getProductPreview(productId);
+  // The first frame after a card tap draws only the card's photo, title and price.
+  const isFirstFrame = useDeferredValue(false, preview !== null);
+  const page = isFirstFrame ? undefined : query.data;
   const selection = useProductSelection(page);
   useRecordProductView(page?.product);
 
-  const preview = page === undefined ? getProductPreview(productId) : null;
-  const product = page?.product ?? preview;
+  const product = page === undefined ? preview : page?.product;
   if (!product) return <MissingProductScreen query={query} />;
 
   const images = page ? product.images : [preview.image].filter(Boolean);
@@ -69,7 +72,7 @@ export default function ProductScreen({ productId }) {
       header={<View style={{ height: insets.top }} />}
       cover={
         <ProductGallery images={images} categoryId={product.categoryId}>
-          <ProductToolbar product={product} />
+          {!isFirstFrame && <ProductToolbar product={product} />}
         </ProductGallery>
       }
       footer={page && <ProductFooter page={page} selection={selection} />}
@@ -78,7 +81,7 @@ export default function ProductScreen({ productId }) {
       {page ? (
         <ProductDetails page={page} selection={selection} />
       ) : (
-        <ProductPreview preview={preview} query={query} />
+        <ProductPreview preview={preview} query={query} isFirstFrame={isFirstFrame} />
       )}
     </Screen>
   );

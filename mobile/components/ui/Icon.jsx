@@ -9,6 +9,11 @@ const Ionicons = createIconSet(
   require('../../assets/icons/ionicons-subset.ttf'),
 );
 
+/** An Icon that mounts before the font has loaded renders twice, so start-up calls this. */
+export function prefetchIconFont() {
+  Ionicons.loadFont().catch((error) => console.warn('The icon font failed to load.', error));
+}
+
 /** Hidden from screen readers unless it has a `label`. */
 export default function Icon({ name, size = 'md', color = 'text', tone, label }) {
   return (
