@@ -11,6 +11,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 const GUTTER = SPACE.md;
 const MIN_COLUMN_WIDTH = 190;
+// FlashList's default on phones. On web it is twice that, and each row drawn ahead loads its photos.
+const DRAW_DISTANCE = 250;
 const NO_ITEMS = [];
 
 const getItemId = (item) => item.id;
@@ -59,6 +61,7 @@ export default function PagedList({
       renderItem={renderCell}
       keyExtractor={getItemId}
       numColumns={columnCount}
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header ? <View style={styles.section}>{header}</View> : null}
       ListEmptyComponent={
         <View style={styles.section}>
