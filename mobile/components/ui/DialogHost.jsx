@@ -1,46 +1,28 @@
-import { useEffect, useId } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { COLORS, MAX_WIDTHS, RADIUS, SPACE } from '../../constants/theme';
 import Backdrop from './Backdrop';
 import Button from './Button';
 import Column from './Column';
 import { resolveDialog, useDialogStore } from './confirmAction';
+import Overlay from './Overlay';
 import Text from './Text';
-
-function registerHost(hostId) {
-  useDialogStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-  return () =>
-    useDialogStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
-}
 
 const cancelDialog = () => resolveDialog(false);
 
-/**
- * Renders the dialog of confirmAction. iOS presents a modal only from the topmost one, so each Sheet
- * mounts its own host, and sets `isSuspended` to defer the dialog while the Sheet is closing.
- */
-export default function DialogHost({ isSuspended }) {
+/** Renders the dialog of confirmAction. */
+export default function DialogHost() {
   const { t } = useTranslation();
-  const hostId = useId();
-  const request = useDialogStore((state) =>
-    state.hostIds.at(-1) === hostId ? state.request : null,
-  );
+  const request = useDialogStore((state) => state.request);
 
-  useEffect(() => registerHost(hostId), [hostId]);
   useEffect(() => {
     if (request) Keyboard.dismiss();
   }, [request]);
 
-  if (!request || isSuspended) return null;
+  if (!request) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={request.title}
-      onRequestClose={cancelDialog}
-    >
+    <Overlay visible label={request.title} onRequestClose={cancelDialog}>
       <Column flex align="center" justify="center" padding="xl">
         <Backdrop onPress={cancelDialog} />
         <ScrollView
@@ -67,7 +49,7 @@ export default function DialogHost({ isSuspended }) {
           </Column>
         </ScrollView>
       </Column>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,35 +1,34 @@
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from 'react-i18next';
 import { SPACE } from '../../constants/theme';
 import Backdrop from './Backdrop';
 import { confirmDiscard } from './confirmDiscard';
-import DialogHost from './DialogHost';
+import Overlay from './Overlay';
 import SheetPanel from './SheetPanel';
 import ToastHost from './ToastHost';
-
-// react-native-web removes the role, but not aria-modal, from a modal that another one covers.
-const ROLE_PROPS = Platform.select({ web: { accessibilityRole: 'dialog' } });
 
 /** With `isDirty`, the sheet asks for confirmation before it calls `onClose`. */
 export default function Sheet({ visible, title, onClose, isDirty, ...props }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useLayoutEffect(() => {
+    if (visible && Platform.OS !== 'web') Keyboard.dismiss();
+  }, [visible]);
+
   async function requestClose() {
     if (!isDirty || (await confirmDiscard(t))) onClose();
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <Overlay
       visible={Boolean(visible)}
+      label={title}
       animationType="fade"
-      aria-label={title}
       onRequestClose={requestClose}
-      {...ROLE_PROPS}
     >
       <Backdrop onPress={requestClose} />
       <KeyboardAvoidingView
@@ -39,9 +38,8 @@ export default function Sheet({ visible, title, onClose, isDirty, ...props }) {
       >
         <SheetPanel title={title} onClose={requestClose} {...props} />
       </KeyboardAvoidingView>
-      <DialogHost isSuspended={!visible} />
       <ToastHost />
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
-/** `hostIds` lists the mounted DialogHosts; the last one renders `request`. */
-export const useDialogStore = create(() => ({ request: null, hostIds: [] }));
+export const useDialogStore = create(() => ({ request: null }));
 
 export function resolveDialog(isConfirmed) {
   const { request } = useDialogStore.getState();

@@ -1,17 +1,12 @@
-import {
-  act,
-  fireEvent,
-  fireEventAsync,
-  renderAsync,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
 import { confirmAction, resolveDialog } from '../../../mobile/components/ui/confirmAction';
 import DialogHost from '../../../mobile/components/ui/DialogHost';
 import Sheet from '../../../mobile/components/ui/Sheet';
 import '../../../mobile/lib/i18n';
 
 const TITLE = 'Delete this address?';
+const BACK_EVENT = Platform.select({ android: 'requestClose', ios: 'accessibilityEscape' });
 
 const pressButton = (name) => fireEventAsync.press(screen.getByRole('button', { name }));
 
@@ -47,10 +42,10 @@ test.each([
   expect(screen.queryByText(TITLE)).toBeNull();
 });
 
-test('the Android back button resolves to false', async () => {
+test('the system back action resolves to false', async () => {
   await renderHost();
   const onResult = await openDialog();
-  await fireEventAsync(screen.getByText(TITLE), 'requestClose');
+  await fireEventAsync(screen.getByText(TITLE), BACK_EVENT);
   expect(onResult).toHaveBeenCalledWith(false);
 });
 
@@ -61,12 +56,12 @@ test('a second dialog resolves the first to false', async () => {
   expect(onFirstResult).toHaveBeenCalledWith(false);
 });
 
-test('an open Sheet renders the dialog inside its own modal', async () => {
+test('a dialog above a Sheet stacks native modals only on Android', async () => {
   await renderHost(<Sheet visible title="Address" />);
   await openDialog();
 
-  expect(screen.getAllByText(TITLE)).toHaveLength(1);
-  expect(within(screen.UNSAFE_getByType(Sheet)).getByText(TITLE)).toBeOnTheScreen();
+  expect(screen.getByText(TITLE)).toBeOnTheScreen();
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.select({ android: 2, ios: 0 }));
 });
 
 test.each([
