@@ -1,22 +1,11 @@
 const path = require('node:path');
 
 const { version } = require('./package.json');
+const { PERMISSION_TEXTS, UNUSED_PERMISSIONS } = require('./permissions.config');
 
 const ASSETS_DIRECTORY = path.join(path.dirname(require.resolve('./package.json')), 'assets');
 const BRAND_COLOR = '#4C3FBF';
-const CAMERA_PERMISSION = 'Fyeka uses the camera to photograph items that you sell or return.';
-const PHOTOS_PERMISSION = 'Fyeka uses the photos that you choose for listings and returns.';
-
-/** Permissions that libraries add to the Android manifest and that the app never requests. */
-const UNUSED_PERMISSIONS = [
-  'android.permission.READ_EXTERNAL_STORAGE',
-  'android.permission.READ_MEDIA_AUDIO',
-  'android.permission.READ_MEDIA_IMAGES',
-  'android.permission.READ_MEDIA_VIDEO',
-  'android.permission.RECORD_AUDIO',
-  'android.permission.SYSTEM_ALERT_WINDOW',
-  'android.permission.WRITE_EXTERNAL_STORAGE',
-];
+const SHARE_PATH_PREFIXES = ['/slash/', '/product/', '/join'];
 
 /** Environment variables that are embedded in the app. They are public, so none is a secret. */
 const SETTING_NAMES = [
@@ -29,12 +18,14 @@ const SETTING_NAMES = [
   'FYEKA_APP_PUSH_SERVICE',
 ];
 
+/** Claims only share links, so that a host's other pages, such as the terms, open in a browser. */
 function createIntentFilter(host) {
+  const pathPrefixes = SHARE_PATH_PREFIXES.flatMap((prefix) => [prefix, `/link${prefix}`]);
   return {
     action: 'VIEW',
     autoVerify: true,
     category: ['BROWSABLE', 'DEFAULT'],
-    data: [{ scheme: 'https', host }],
+    data: pathPrefixes.map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
   };
 }
 
@@ -55,7 +46,9 @@ module.exports = ({ projectRoot }) => {
     version,
     orientation: 'portrait',
     userInterfaceStyle: 'light',
+    primaryColor: BRAND_COLOR,
     icon: getAssetPath('icon.png'),
+    locales: { en: { ios: PERMISSION_TEXTS.en }, sw: { ios: PERMISSION_TEXTS.sw } },
     ios: {
       bundleIdentifier: applicationId,
       buildNumber,
@@ -66,6 +59,7 @@ module.exports = ({ projectRoot }) => {
       package: applicationId,
       versionCode: Number(buildNumber),
       allowBackup: false,
+      googleServicesFile: env.FYEKA_GOOGLE_SERVICES_FILE || undefined,
       adaptiveIcon: {
         foregroundImage: getAssetPath('adaptive-icon.png'),
         backgroundColor: BRAND_COLOR,
@@ -85,7 +79,7 @@ module.exports = ({ projectRoot }) => {
       [
         'expo-camera',
         {
-          cameraPermission: CAMERA_PERMISSION,
+          cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
           microphonePermission: false,
           recordAudioAndroid: false,
           barcodeScannerEnabled: false,
@@ -94,12 +88,19 @@ module.exports = ({ projectRoot }) => {
       [
         'expo-image-picker',
         {
-          photosPermission: PHOTOS_PERMISSION,
-          cameraPermission: CAMERA_PERMISSION,
+          photosPermission: PERMISSION_TEXTS.en.NSPhotoLibraryUsageDescription,
+          cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
           microphonePermission: false,
         },
       ],
-      ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: BRAND_COLOR }],
+      [
+        'expo-notifications',
+        {
+          icon: getAssetPath('notification-icon.png'),
+          color: BRAND_COLOR,
+          defaultChannel: 'default',
+        },
+      ],
     ],
     extra: {
       settings: Object.fromEntries(SETTING_NAMES.map((name) => [name, env[name]?.trim() ?? ''])),

@@ -63,3 +63,13 @@ export async function exportProject(projectDirectory, args) {
 export function exportWebApp(outputDirectory) {
   return exportProject(APP_DIRECTORY, ['--platform', 'web', '--output-dir', outputDirectory]);
 }
+
+/** Returns the app config of `projectDirectory` with its plugins applied, under the variables `env`. */
+export async function introspectConfig(projectDirectory, env) {
+  const { stdout } = await execa('expo', ['config', '--type', 'introspect', '--json'], {
+    cwd: projectDirectory,
+    preferLocal: true,
+    env: { ...EXPO_ENV, ...env },
+  });
+  return JSON.parse(stdout);
+}
