@@ -4,6 +4,7 @@ import './carrierStore';
 import './cartStore';
 import './chatStore';
 import './checkoutStore';
+import './draftStore';
 import './historyStore';
 
 import { create } from 'zustand';

@@ -12,6 +12,7 @@ import Column from '../ui/Column';
 import TextField from '../ui/form/TextField';
 import ContactField from './ContactField';
 import OfflineNotice from './OfflineNotice';
+import PendingCodeNotice from './PendingCodeNotice';
 
 export default function SignInForm({ signInMethods }) {
   const { t } = useTranslation();
@@ -28,6 +29,7 @@ export default function SignInForm({ signInMethods }) {
 
   return (
     <Column gap="md">
+      <PendingCodeNotice />
       <ContactField form={form} kind={signInMethods.length === 1 ? signInMethods[0] : 'either'} />
       {isReferralVisible && (
         <TextField

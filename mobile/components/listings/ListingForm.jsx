@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSaveListing } from '../../hooks/useListings';
 import OfflineNotice from '../account/OfflineNotice';
 import PhotoField from '../media/PhotoField';
@@ -35,6 +36,7 @@ export default function ListingForm({ product }) {
   });
   const { control, formState } = form;
   const disableGuard = useDiscardGuard(formState.isDirty);
+  useFormDraft(`listing/${product?.id ?? 'new'}`, form);
   const hasErrors = Object.keys(formState.errors).length > 0;
 
   function handleSaved() {

@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
 import { useActionForm } from '../../hooks/useActionForm';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequestReturn } from '../../hooks/useReturns';
 import { reportError } from '../../lib/errors';
@@ -77,6 +78,7 @@ export default function ReturnForm({ parcel, header }) {
   });
   const { control } = form;
   const disableGuard = useDiscardGuard(form.formState.isDirty);
+  useFormDraft(`return/${parcel.id}`, form);
   const [quantities, reason] = useWatch({ control, name: ['lines', 'reason'] });
   const amount = quoteRefund(parcel, getSelectedLines(returnableLines, quantities, reason));
 
