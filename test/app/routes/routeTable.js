@@ -1,0 +1,92 @@
+import recordedShop from './recordedShop.json';
+
+const { ids } = recordedShop;
+const PRODUCT_TITLE = 'Coconut body lotion';
+const STORE_NAME = 'Pwani Beauty';
+const BUYER_NAME = 'Neema';
+
+/**
+ * For each account, rows of `[URL pattern, expected text, parameter]`. The parameter replaces the
+ * pattern's bracketed name. The text appears only once the screen's data has loaded.
+ */
+export const ROUTES_BY_ACCOUNT = {
+  guest: [
+    ['/sign-in', 'Send code'],
+    ['/verify', 'We sent a code'],
+    ['/help', 'Delivery'],
+    ['/+not-found', 'Home'],
+  ],
+  buyer: [
+    ['/', PRODUCT_TITLE],
+    ['/account', 'order'],
+    ['/add-phone', '07'],
+    ['/addresses', 'Dar es Salaam'],
+    ['/cart', PRODUCT_TITLE],
+    ['/category/[id]', PRODUCT_TITLE, 'health-beauty'],
+    ['/chat', STORE_NAME],
+    ['/chat/[id]', 'Today', ids.threadId],
+    ['/chat/new?storeId=[id]', STORE_NAME, ids.storeId],
+    ['/checkout', PRODUCT_TITLE],
+    ['/deals', PRODUCT_TITLE],
+    ['/inbox', 'Just now'],
+    ['/interests', 'Electronics'],
+    ['/notification-settings', 'Messages'],
+    ['/open-store', '5%'],
+    ['/orders', PRODUCT_TITLE],
+    ['/orders/[id]', PRODUCT_TITLE, ids.cashOrderId],
+    ['/payment/[orderId]', 'TSh', ids.unpaidOrderId],
+    ['/product/[id]', STORE_NAME, ids.productId],
+    ['/profile', BUYER_NAME],
+    ['/quick-order', PRODUCT_TITLE],
+    ['/returns/[id]', PRODUCT_TITLE, ids.openReturnId],
+    ['/returns/new?parcelId=[id]', 'Rice, 25 kg', ids.returnableParcelId],
+    ['/reviews/[productId]', 'Nzuri sana.', ids.productId],
+    ['/saved', PRODUCT_TITLE],
+    ['/search', PRODUCT_TITLE],
+    ['/slash', PRODUCT_TITLE],
+    ['/slash/[id]', PRODUCT_TITLE, ids.campaignId],
+    ['/slash/offers', PRODUCT_TITLE],
+    ['/store/[id]', PRODUCT_TITLE, ids.storeId],
+    ['/welcome', 'Your name'],
+  ],
+  earner: [['/earn', BUYER_NAME]],
+  seller: [
+    ['/seller', PRODUCT_TITLE],
+    ['/seller/export', 'Excel'],
+    ['/seller/import', 'Choose'],
+    ['/seller/listing/[id]', 'in stock', ids.productId],
+    ['/seller/listings', PRODUCT_TITLE],
+    ['/seller/money', 'TSh'],
+    ['/seller/more', STORE_NAME],
+    ['/seller/orders', PRODUCT_TITLE],
+    ['/seller/parcel/[id]', PRODUCT_TITLE, `${ids.cashOrderId}-1`],
+    ['/seller/return/[id]', PRODUCT_TITLE, ids.openReturnId],
+    ['/seller/returns', PRODUCT_TITLE],
+    ['/seller/store', 'Dar es Salaam'],
+  ],
+  operator: [
+    ['/admin', 'TSh'],
+    ['/admin/accounts', 'Find'],
+    ['/admin/activity', 'Amani Kileo'],
+    ['/admin/categories', 'Zana'],
+    ['/admin/deal/flash-sale', 'Product'],
+    ['/admin/deal/slash-rule?productId=[id]', PRODUCT_TITLE, ids.productId],
+    ['/admin/deal/voucher', 'TSh'],
+    ['/admin/deals', PRODUCT_TITLE],
+    ['/admin/ledger', 'entries'],
+    ['/admin/order/[id]', PRODUCT_TITLE, ids.cashOrderId],
+    ['/admin/orders', BUYER_NAME],
+    ['/admin/queue/debts', 'Ziwa Wholesale'],
+    ['/admin/queue/disputes', 'Baraka'],
+    ['/admin/queue/payouts', 'TSh'],
+    ['/admin/queue/refunds', BUYER_NAME],
+    ['/admin/queue/reports', PRODUCT_TITLE],
+    ['/admin/queue/transfers', 'Baraka'],
+    ['/admin/queues', 'Refunds'],
+    ['/admin/return/[id]', 'Rice, 25 kg', ids.disputeId],
+    ['/admin/setting/[section]', 'TSh', 'delivery'],
+    ['/admin/settings', 'Test Bank'],
+    ['/admin/store/[id]', PRODUCT_TITLE, ids.storeId],
+    ['/admin/stores?status=active', STORE_NAME],
+  ],
+};
