@@ -35,8 +35,8 @@ const APP_IMPORT_BANS = {
   paths: [
     {
       name: 'react-native',
-      importNames: ['Alert'],
-      message: 'Use the dialog or the toast of mobile/components/ui.',
+      importNames: ['Alert', 'Modal'],
+      message: 'Use the Sheet, the dialog or the toast of mobile/components/ui.',
     },
     {
       name: '@expo/vector-icons',
@@ -55,6 +55,23 @@ const FIREBASE_BAN = {
   regex: '^@?firebase(/|$)',
   message: 'Only mobile/lib imports Firebase. Use a data module from there.',
 };
+
+const PHONE_MESSAGE = 'Node and browsers have this API, but React Native does not guarantee it.';
+
+const PHONE_PROPERTY_BANS = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'crypto' },
+  { object: 'localStorage' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+].map((ban) => ({ ...ban, message: PHONE_MESSAGE }));
+
+const TEXT_OUTSIDE_TEXT_BANS = [
+  'JSXElement[openingElement.name.name!="Text"] > JSXText[value=/\\S/]',
+  ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > [operator="&&"][left.property.name="length"]',
+].map((selector) => ({ selector, message: 'A phone cannot render a string or a 0 outside Text.' }));
 
 const CLOCK_MESSAGE = 'Domain code does not read the clock. Take `now` as a parameter.';
 
@@ -139,6 +156,8 @@ export default defineConfig([
     files: ['{mobile,dev/app}/**/*.{js,jsx}'],
     languageOptions: { globals: REACT_NATIVE_GLOBALS },
     rules: {
+      'no-restricted-properties': ['error', ...PHONE_PROPERTY_BANS],
+      'no-restricted-syntax': ['error', ...TEXT_OUTSIDE_TEXT_BANS],
       'no-restricted-imports': [
         'error',
         { ...APP_IMPORT_BANS, patterns: [...APP_IMPORT_BANS.patterns, FIREBASE_BAN] },
@@ -190,6 +209,7 @@ export default defineConfig([
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: CLOCK_MESSAGE },
+        ...PHONE_PROPERTY_BANS,
       ],
       'no-restricted-syntax': [
         'error',

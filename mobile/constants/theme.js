@@ -75,6 +75,8 @@ export const TYPE = {
 
 // Font scale limit for text inside a box of fixed size, such as a badge or a tab.
 export const COMPACT_FONT_SCALE = 1.2;
+// Android's largest setting. iOS goes beyond 3, where a fixed header and footer fill the screen.
+export const MAX_FONT_SCALE = 2;
 
 export const SHADOWS = {
   card: { boxShadow: '0 1px 3px rgba(17, 24, 39, 0.06)' },

@@ -24,9 +24,11 @@ export function startConnectionMonitor() {
   );
 
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // Data Saver and a USSD PIN prompt cut a background app's connection, and NetInfo can miss its return.
+      if (state === 'active' && !onlineManager.isOnline()) NetInfo.refresh();
+      setFocused(state === 'active');
+    });
     return () => subscription.remove();
   });
 }

@@ -1,4 +1,5 @@
 import { MAX_PHOTO_BYTES } from '@fyeka/domain/media';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
@@ -22,14 +23,23 @@ const ENCODINGS = {
   ],
 };
 
-async function renderImage(context) {
-  try {
-    return await context.renderAsync();
-  } catch (error) {
-    throw new ServerError({ reason: 'photoUnreadable' }, error);
-  } finally {
-    context.release();
-  }
+function throwUnreadableError(cause) {
+  throw new ServerError({ reason: 'photoUnreadable' }, cause);
+}
+
+function renderImage(context) {
+  return context
+    .renderAsync()
+    .catch(throwUnreadableError)
+    .finally(() => context.release());
+}
+
+/** On Android the manipulator decodes at full size, which for 50 megapixels is 200 MB. */
+function decodeImage(uri, { maxSide }) {
+  if (Platform.OS !== 'android') return renderImage(ImageManipulator.manipulate(uri));
+  return Image.loadAsync(uri, { maxWidth: maxSide, maxHeight: maxSide }).catch(
+    throwUnreadableError,
+  );
 }
 
 async function encodeImage(original, { maxSide, compress }) {
@@ -56,7 +66,7 @@ async function encodeImage(original, { maxSide, compress }) {
  */
 export async function shrinkPhoto(uri, size) {
   const maxBytes = MAX_PHOTO_BYTES[size];
-  const original = await renderImage(ImageManipulator.manipulate(uri));
+  const original = await decodeImage(uri, ENCODINGS[size][0]);
   try {
     for (const encoding of ENCODINGS[size]) {
       const photo = await encodeImage(original, encoding);

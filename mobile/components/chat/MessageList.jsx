@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { FlatList, Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import { useAccount } from '../../hooks/useAccount';
@@ -16,6 +16,8 @@ import MessageRow from './MessageRow';
 
 // A new message scrolls into view only if the user is within 80 points of the newest one.
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+// The bubbles handle every tap, and iOS has no back button to close the keyboard.
+const KEYBOARD_DISMISS_MODE = Platform.select({ ios: 'on-drag' });
 
 export default function MessageList({ thread, listRef }) {
   const { t } = useTranslation();
@@ -76,6 +78,7 @@ export default function MessageList({ thread, listRef }) {
         onEndReached={loadOlderMessages}
         onEndReachedThreshold={0.5}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

@@ -49,6 +49,7 @@ export default function ProductGallery({ images, categoryId, children }) {
       <FlatList
         horizontal
         pagingEnabled
+        bounces={false}
         showsHorizontalScrollIndicator={false}
         data={pages}
         keyExtractor={(_image, index) => String(index)}

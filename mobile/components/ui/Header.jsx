@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, SIZES, SPACE } from '../../constants/theme';
+import { COLORS, COMPACT_FONT_SCALE, SIZES, SPACE } from '../../constants/theme';
 import BackButton from './BackButton';
 import Column from './Column';
 import Container from './Container';
@@ -39,6 +39,7 @@ export default function Header({
             color={onHero ? 'inverse' : 'text'}
             align={align}
             numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {title}
           </Text>

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { COLORS, COMPACT_FONT_SCALE, RADIUS, SIZES, TYPE } from '../../constants/theme';
+import { useNumberPadProps } from './form/useNumberPadProps';
 import IconButton from './IconButton';
 import Row from './Row';
 
 /** Calls `onChange` on each keystroke, always with an integer from `min` to `max`. */
 export default function Stepper({ value, onChange, min = 1, max = 99999, label, disabled }) {
   const { t } = useTranslation();
+  const numberPadProps = useNumberPadProps();
   // The text being typed, which may be empty or below `min`; null shows `value`.
   const [draft, setDraft] = useState(null);
   const [previousValue, setPreviousValue] = useState(value);
@@ -62,6 +64,7 @@ export default function Stepper({ value, onChange, min = 1, max = 99999, label, 
           selectTextOnFocus
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.input}
+          {...numberPadProps}
         />
         <IconButton
           icon="add"

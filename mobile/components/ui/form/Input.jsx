@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { COLORS, SIZES, SPACE, TYPE } from '../../../constants/theme';
+import { COLORS, MAX_FONT_SCALE, SIZES, SPACE, TYPE } from '../../../constants/theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import { getFrameStyle } from './getFrameStyle';
+import { useNumberPadProps } from './useNumberPadProps';
 
 /** An unbound TextInput. `label` is for screen readers; Field renders a visible one. */
 export default function Input({
@@ -21,6 +22,7 @@ export default function Input({
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const numberPadProps = useNumberPadProps();
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -55,6 +57,8 @@ export default function Input({
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[styles.input, multiline && styles.multiline]}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...numberPadProps}
         {...props}
       />
       {suffix ? (

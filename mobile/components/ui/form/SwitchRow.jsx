@@ -11,6 +11,12 @@ const SWITCH_COLORS = {
 };
 
 export default function SwitchRow({ label, hint, value, onChange, disabled }) {
+  // The native Switch does not map `aria-label`.
+  const labelProps = Platform.select({
+    web: { 'aria-label': label },
+    default: { accessibilityLabel: label },
+  });
+
   // The text extends the touch target; screen readers focus only the Switch.
   return (
     <Row gap="md">
@@ -30,7 +36,7 @@ export default function SwitchRow({ label, hint, value, onChange, disabled }) {
         ) : null}
       </Touchable>
       <Switch
-        aria-label={label}
+        {...labelProps}
         value={Boolean(value)}
         onValueChange={onChange}
         disabled={disabled}
