@@ -19,11 +19,8 @@ const SERVER_OUTPUT_PATTERN = /^(>|[⚠⬢]\s+(functions|firestore)|Error)/;
 const IGNORED_OUTPUT_PATTERN =
   /Callable request verification passed|Starting inspector on|Debugger (listening|ending)|For help, see|requested "node" version/;
 
-const LOAD_END_PATTERN =
-  /The server has loaded|Failed to (load function definition|start functions)/;
-
-/** Emits `loadEnd` each time the Functions emulator has loaded dev/server, or failed to. */
-export const emulatorEvents = new EventEmitter();
+/** Emits each `line` that the Firebase CLI prints once the emulators are ready. */
+export const emulatorOutput = new EventEmitter();
 
 /** Returns the config file for `basePort`, generating one unless the committed file fits. */
 async function prepareConfigFile(basePort, isLan) {
@@ -47,7 +44,7 @@ async function prepareConfigFile(basePort, isLan) {
 }
 
 function handleServerOutput(line) {
-  if (LOAD_END_PATTERN.test(line)) emulatorEvents.emit('loadEnd');
+  emulatorOutput.emit('line', line);
   if (SERVER_OUTPUT_PATTERN.test(line) && !IGNORED_OUTPUT_PATTERN.test(line)) {
     console.log(`[server] ${line.replace(/^>\s{1,2}/, '')}`);
   }

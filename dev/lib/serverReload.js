@@ -1,21 +1,36 @@
-import { once } from 'node:events';
 import { stat, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { watch } from 'chokidar';
 import { getUrls } from '../project.js';
-import { emulatorEvents } from './emulators.js';
+import { emulatorOutput } from './emulators.js';
 import { CommandError, ROOT_DIRECTORY } from './environment.js';
 
 const ENTRY_PATH = path.join(ROOT_DIRECTORY, 'dev/server/index.cjs');
 const POLL_INTERVAL_MS = 1000;
 const RELOAD_TIMEOUT_MS = 60_000;
 
+/** Resolves to the next line of the emulators that matches `pattern`, or to '' on a timeout. */
+function waitForOutput(pattern) {
+  return new Promise((resolve) => {
+    const timeoutId = setTimeout(stopWaiting, RELOAD_TIMEOUT_MS, '');
+    function handleLine(line) {
+      if (pattern.test(line)) stopWaiting(line);
+    }
+    function stopWaiting(line) {
+      clearTimeout(timeoutId);
+      emulatorOutput.off('line', handleLine);
+      resolve(line);
+    }
+    emulatorOutput.on('line', handleLine);
+  });
+}
+
 /** The Functions emulator watches only dev/server, so touching its entry reloads functions/ too. */
 async function reloadServer() {
-  const loadEnd = once(emulatorEvents, 'loadEnd');
   await utimes(ENTRY_PATH, new Date(), new Date());
-  await Promise.race([loadEnd, sleep(RELOAD_TIMEOUT_MS)]);
+  const line = await waitForOutput(/(Loaded functions|Failed to load function) definition/);
+  if (line.includes('Loaded functions')) await waitForOutput(/The server has loaded/);
 }
 
 /**

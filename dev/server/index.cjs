@@ -5,5 +5,5 @@ const { createDevFunctions } = require('./devFunctions.js');
 
 module.exports = createDevFunctions();
 
-// dev/lib/emulators.js waits for this line.
+// dev/lib/serverReload.js waits for this line.
 if (!isDiscovery(process.env)) console.log('The server has loaded.');
