@@ -30,7 +30,7 @@ export class SearchCatalog {
   categories = [];
   /** The Firestore time, in milliseconds, up to which changes have been applied. */
   syncedAt = 0;
-  /** The MiniSearch index of `entries`. The first text search builds it. */
+  /** The TextIndex of `entries`. The first text search builds it. */
   textIndex = null;
   #flashProductIds = new Set();
   #salesByProductId = new Map();
@@ -38,8 +38,8 @@ export class SearchCatalog {
   setEntry(entry) {
     const previousEntry = this.entries.get(entry.id);
     if (previousEntry?.termText !== entry.termText) {
-      if (previousEntry) this.textIndex?.remove(previousEntry);
-      this.textIndex?.add(entry);
+      if (previousEntry) this.textIndex?.removeEntry(previousEntry);
+      this.textIndex?.addEntry(entry);
     }
     this.entries.set(entry.id, entry);
     // Every change to a sale, a purchase included, also writes its product.
@@ -49,7 +49,7 @@ export class SearchCatalog {
 
   removeEntry(productId) {
     const entry = this.entries.get(productId);
-    if (entry) this.textIndex?.remove(entry);
+    if (entry) this.textIndex?.removeEntry(entry);
     this.entries.delete(productId);
     this.#clearSale(productId);
   }

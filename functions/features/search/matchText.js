@@ -1,7 +1,6 @@
 import { sumBy } from '@fyeka/domain/collections';
 import { createCategoryMatcher } from '@fyeka/domain/search';
-import MiniSearch from 'minisearch';
-import { createPhraseQuery, parseQuery } from './parseQuery.js';
+import { parseQuery } from './parseQuery.js';
 import {
   canBePrefix,
   createTermText,
@@ -10,58 +9,39 @@ import {
   includesAll,
   splitTerms,
 } from './terms.js';
+import { getIntersection, getUnion, TextIndex } from './TextIndex.js';
 
-// MiniSearch's score depends on every other product, so it would make cursors unstable.
 const RELEVANCE = { word: 6, synonym: 3, prefix: 2, wholeQuery: 1 };
 // Sellers misspell too, so corrections are kept if they outnumber the literal matches this much.
 const MIN_CORRECTION_RATIO = 10;
-
-function createTextIndex(entries) {
-  const textIndex = new MiniSearch({
-    fields: ['termText'],
-    tokenize: (termText) => termText.trim().split(' '),
-  });
-  for (const entry of entries.values()) textIndex.add(entry);
-  return textIndex;
-}
 
 // One letter is a prefix of too many words to look up, so it is checked on the other terms' results.
 function isSingleLetter({ terms }) {
   return terms.length === 1 && /^\p{L}$/u.test(terms[0]);
 }
 
-function createConceptQuery({ terms, synonyms, typoQueries }) {
-  const literalQuery = { ...createPhraseQuery(terms), prefix: canBePrefix };
-  return {
-    combineWith: 'OR',
-    queries: [literalQuery, ...synonyms.map(createPhraseQuery), ...typoQueries],
-  };
-}
+function findConceptIds(textIndex, { terms, synonyms, canBeTypo, corrections }) {
+  const findTypedIds = (term) =>
+    canBePrefix(term) ? textIndex.findPrefixMatches(term) : textIndex.findExactMatches(term);
+  const findPhraseIds = (phrase) =>
+    getIntersection(phrase.map((term) => textIndex.findExactMatches(term)));
 
-/** Returns the ids that match all `queries`. Each query builds results only for those still left. */
-function intersectQueries(textIndex, [firstQuery, ...otherQueries]) {
-  let ids = textIndex.search(firstQuery).map(({ id }) => id);
-  for (const query of otherQueries) {
-    if (ids.length === 0) break;
-    const candidateIds = new Set(ids);
-    const boostDocument = (id) => (candidateIds.has(id) ? 1 : 0);
-    ids = textIndex.search(query, { boostDocument }).map(({ id }) => id);
-  }
-  return ids;
+  const idSets = [...synonyms, ...corrections].map(findPhraseIds);
+  if (canBeTypo) idSets.push(textIndex.findFuzzyMatches(terms[0]));
+  return getUnion([getIntersection(terms.map(findTypedIds)), ...idSets]);
 }
 
 function findCandidates(catalog, concepts) {
-  const queries = concepts.filter((concept) => !isSingleLetter(concept)).map(createConceptQuery);
+  const wordConcepts = concepts.filter((concept) => !isSingleLetter(concept));
   const letterPatterns = concepts
     .filter(isSingleLetter)
     .map(({ terms }) => getPrefixPattern(terms[0]));
   const hasLetters = ({ termText }) => includesAll(termText, letterPatterns);
-  if (queries.length === 0) return [...catalog.entries.values()].filter(hasLetters);
+  if (wordConcepts.length === 0) return [...catalog.entries.values()].filter(hasLetters);
 
-  catalog.textIndex ??= createTextIndex(catalog.entries);
-  return intersectQueries(catalog.textIndex, queries)
-    .map((id) => catalog.entries.get(id))
-    .filter(hasLetters);
+  catalog.textIndex ??= new TextIndex(catalog.entries.values());
+  const idSets = wordConcepts.map((concept) => findConceptIds(catalog.textIndex, concept));
+  return [...getIntersection(idSets)].map((id) => catalog.entries.get(id)).filter(hasLetters);
 }
 
 /** Returns a function that scores a term text for `concept`. A typo match scores 0. */

@@ -26,8 +26,10 @@ function isBefore(first, second) {
 /** Returns the first `pageSize` ids after `cursor`, in one pass instead of a full sort. */
 export function selectPage(positions, { cursor, pageSize }) {
   const page = [];
+  let total = 0;
   let remainingCount = 0;
   for (const position of positions) {
+    total += 1;
     if (cursor && !isBefore(cursor, position)) continue;
     remainingCount += 1;
     if (page.length === pageSize) {
@@ -38,6 +40,7 @@ export function selectPage(positions, { cursor, pageSize }) {
   }
   return {
     ids: page.map(({ id }) => id),
+    total,
     cursor: remainingCount > pageSize ? formatCursor(page.at(-1)) : null,
   };
 }

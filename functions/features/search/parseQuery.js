@@ -1,13 +1,14 @@
 import { readFileSync } from 'node:fs';
-import MiniSearch from 'minisearch';
 import { splitTerms } from './terms.js';
+import { getUnion, TextIndex } from './TextIndex.js';
 
 /**
  * One thing that a query asks for: a word, or a phrase of the synonym list.
  * @typedef {object} Concept
  * @property {string[]} terms As typed.
  * @property {string[][]} synonyms The terms of each equivalent phrase.
- * @property {object[]} typoQueries MiniSearch queries for what `terms` may be a misspelling of.
+ * @property {boolean} canBeTypo Whether words one edit away from its single term match too.
+ * @property {string[][]} corrections The terms of other phrases that it may be a misspelling of.
  */
 
 const MAX_CONCEPTS = 12;
@@ -37,10 +38,11 @@ function indexSynonyms() {
 const synonymsByPhrase = indexSynonyms();
 const phrases = [...synonymsByPhrase.keys()];
 const maxPhraseLength = Math.max(...phrases.map((phrase) => phrase.split(' ').length));
-const synonymWordIndex = new MiniSearch({ fields: ['id'] });
-synonymWordIndex.addAll(phrases.filter((phrase) => !phrase.includes(' ')).map((id) => ({ id })));
+const synonymWordIndex = new TextIndex(
+  phrases.filter((phrase) => !phrase.includes(' ')).map((word) => ({ id: word, termText: word })),
+);
 
-// MiniSearch counts two swapped letters as two edits, so each swap is searched as its own word.
+// A fuzzy match counts two swapped letters as two edits, so each swap is searched as its own word.
 function listTranspositions(term) {
   return Array.from(
     { length: term.length - 1 },
@@ -48,20 +50,16 @@ function listTranspositions(term) {
   );
 }
 
-export function createPhraseQuery(terms) {
-  return { combineWith: 'AND', queries: terms };
-}
-
-function listTypoQueries(term) {
-  if (term.length < MIN_TYPO_LENGTH || /\d/.test(term)) return [];
-  const spellings = [{ queries: [term], fuzzy: 1 }, ...listTranspositions(term)];
+function listCorrections(term) {
+  const transpositions = listTranspositions(term);
   // A misspelt or unfinished word also finds the synonyms of the whole one: "viato" finds shoes.
-  const corrections = synonymWordIndex.search({
-    combineWith: 'OR',
-    queries: [...spellings, { queries: [term], prefix: true }],
-  });
-  const synonyms = corrections.flatMap(({ id }) => synonymsByPhrase.get(id));
-  return [...spellings, ...synonyms.map(createPhraseQuery)];
+  const synonymWords = getUnion([
+    synonymWordIndex.findFuzzyMatches(term),
+    synonymWordIndex.findPrefixMatches(term),
+    ...transpositions.map((word) => synonymWordIndex.findExactMatches(word)),
+  ]);
+  const synonyms = [...synonymWords].flatMap((word) => synonymsByPhrase.get(word));
+  return [...transpositions.map((word) => [word]), ...synonyms];
 }
 
 function listSingulars(terms) {
@@ -84,11 +82,14 @@ function listSynonyms(terms) {
 function createConcept(phrase) {
   const singulars = listSingulars(phrase);
   const synonyms = [phrase, ...singulars].flatMap(listSynonyms);
+  const [term] = phrase;
+  // A word of the synonym list is spelt correctly: "rice" must not find "mice".
+  const canBeTypo = synonyms.length === 0 && term.length >= MIN_TYPO_LENGTH && !/\d/.test(term);
   return {
     terms: phrase.length > 1 ? removeStopWords(phrase) : phrase,
     synonyms: [...singulars, ...synonyms],
-    // A word of the synonym list is spelt correctly: "rice" must not find "mice".
-    typoQueries: synonyms.length > 0 ? [] : listTypoQueries(phrase[0]),
+    canBeTypo,
+    corrections: canBeTypo ? listCorrections(term) : [],
   };
 }
 

@@ -2,9 +2,14 @@ import { createCategoryMatcher } from '@fyeka/domain/search';
 import { matchSimilar } from './matchSimilar.js';
 import { selectPage } from './paging.js';
 
+// Matches are streamed, because an array of one object per product outlives several GC cycles.
+function* iterateAllProducts(catalog) {
+  for (const entry of catalog.entries.values()) yield { entry, relevance: 0 };
+}
+
 async function findMatches(catalog, { text, similarToId }) {
   if (similarToId) return matchSimilar(catalog, similarToId);
-  if (!text) return Array.from(catalog.entries.values(), (entry) => ({ entry, relevance: 0 }));
+  if (!text) return iterateAllProducts(catalog);
   // Imported here so that no other function loads MiniSearch and the synonyms.
   const { matchText } = await import('./matchText.js');
   return matchText(catalog, text);
@@ -44,13 +49,18 @@ function createSortKeyGetter(catalog, { sort, text }, now) {
   return getters[sort];
 }
 
-function* iteratePositions(matches, getSortKey) {
-  for (const match of matches) yield { id: match.entry.id, sortKey: getSortKey(match) };
+function* iteratePositions(matches, isIncluded, getSortKey) {
+  for (const match of matches) {
+    if (isIncluded(match)) yield { id: match.entry.id, sortKey: getSortKey(match) };
+  }
 }
 
 /** Answers the search `input` from memory, as `{ ids, total, cursor }`. */
 export async function queryCatalog(catalog, input, now) {
-  const matches = (await findMatches(catalog, input)).filter(createFilter(catalog, input, now));
-  const positions = iteratePositions(matches, createSortKeyGetter(catalog, input, now));
-  return { ...selectPage(positions, input), total: matches.length };
+  const positions = iteratePositions(
+    await findMatches(catalog, input),
+    createFilter(catalog, input, now),
+    createSortKeyGetter(catalog, input, now),
+  );
+  return selectPage(positions, input);
 }
