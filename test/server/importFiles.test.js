@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { assertFields, assertRefused } from '../support/assertions.js';
 import { createImportScenario, listProblems } from '../support/importScenario.js';
 import { generatePriceList, readPriceList } from '../support/priceLists.js';
-import { buildWorkbook, replaceSheetXml } from '../support/workbooks.js';
+import { buildWorkbook, replaceSheetXml, setDeclaredSheetSize } from '../support/workbooks.js';
 
 const SAMPLE_LISTINGS = [
   ['DP-M', 'Bébé diapers, size M', 'baby', 'carton', 1_150_000, [[3, 1_090_000]], 15],
@@ -218,6 +218,11 @@ const FILE_REFUSALS = [
     'over-40-mb-unpacked.xlsx',
     () => replaceSheetXml(WORKBOOK, /$/, ' '.repeat(40 * 2 ** 20)),
     'importUnpackedTooLarge',
+  ],
+  [
+    'understated-size.xlsx',
+    () => setDeclaredSheetSize(replaceSheetXml(WORKBOOK, /$/, ' '.repeat(2 ** 20)), 100_000),
+    'importWorkbookUnreadable',
   ],
   [
     'distant-cell.xlsx',
