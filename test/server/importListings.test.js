@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { MAX_IMPORTS_PER_HOUR } from '@fyeka/domain/listingImport';
-import { assertFields, assertRefused } from '../support/assertions.js';
+import { Query } from 'firebase-admin/firestore';
+import { assertFields, assertRefused, countOutcomes } from '../support/assertions.js';
 import { createImportScenario, listProblems } from '../support/importScenario.js';
 import { generatePriceList } from '../support/priceLists.js';
 import { createTestShop } from '../support/shop.js';
 
 const TIERS = [{ minQty: 10, unitPrice: 4000 }];
+const SAVE_TIMEOUT_MS = 1000;
 
 test('a shopper cannot import', async () => {
   const shop = createTestShop();
@@ -106,6 +109,34 @@ test('two server instances that import one file at once create each listing once
   const instances = [shop, createTestShop({ projectId: shop.projectId, services: shop.services })];
   await Promise.all(instances.map((instance) => importFile(generatePriceList(5), {}, instance)));
   assert.equal((await listProducts()).length, 5);
+});
+
+test('a listing saved while an import plans the same SKU is not duplicated', async (t) => {
+  const { shop, seller, importFile, listProducts } = await createImportScenario();
+  let saveOutcome;
+  // The save starts once the import has read the store's listings, and gets time to commit first.
+  t.mock.method(Query.prototype, 'select', function selectFields() {
+    const get = async () => {
+      const snapshot = await this.get();
+      saveOutcome ??= countOutcomes([shop.createInstance().createProduct(seller, { sku: 'P-0' })]);
+      await Promise.race([saveOutcome, sleep(SAVE_TIMEOUT_MS)]);
+      return snapshot;
+    };
+    return { get };
+  });
+  await importFile(generatePriceList(1));
+  await saveOutcome;
+  assert.equal((await listProducts()).length, 1);
+});
+
+test('a later batch updates a listing that was saved during the import', async (t) => {
+  const { shop, seller, importFile } = await createImportScenario();
+  // The transactions are the rate limit, the first batch and the second batch.
+  t.mock.method(shop.db, 'runTransaction').mock.mockImplementationOnce(async (work) => {
+    await shop.createInstance().createProduct(seller, { sku: 'P-250' });
+    return shop.db.runTransaction(work);
+  }, 2);
+  assertFields(await importFile(generatePriceList(251)), { created: 250, updated: 1 });
 });
 
 test('importing again after an interruption creates only the missing listings', async (t) => {

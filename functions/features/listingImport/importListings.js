@@ -44,6 +44,7 @@ export async function importListings(context, input) {
     findCategoryIds: createCategoryLookup(categories),
     defaultCategoryId: input.categoryId,
     updateStock: input.updateStock,
+    dryRun: input.dryRun,
   };
   const processEntries = input.dryRun ? previewEntries : saveEntries;
   return { ...buildReport(await processEntries(context, job), problems), layout };

@@ -2,20 +2,30 @@ import { getUniqueValues } from '@fyeka/domain/collections';
 import { Timestamp } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 import { readSnapshot } from '../../core/documents.js';
-import { getEntryKeys } from './matchEntries.js';
+import { getProductDefaults } from '../listings/productRecord.js';
+import { createKeyLookup, getEntryKeys } from './matchEntries.js';
 
-const INDEX_FIELDS = ['title', 'titleKey', 'skuKey', 'deleted', 'soldCount'];
+// Leaves out `searchKeys`, which is most of a product's values and which no plan depends on.
+const INDEX_FIELDS = [
+  ...Object.keys(getProductDefaults()),
+  ...['title', 'categoryId', 'retailPrice', 'titleKey', 'skuKey'],
+];
 const MAX_DISJUNCTIONS = 30;
 // Firestore's limit on an indexed value. No valid listing has a longer key.
 const MAX_KEY_BYTES = 1500;
 const QUERY_CONCURRENCY = 8;
 // Up to this ratio, one query for the whole store is cheaper than queries by key.
-const MAX_SCANNED_LISTINGS_PER_ENTRY = 10;
+const MAX_SCANNED_LISTINGS_PER_ENTRY = 2;
 
 /**
- * The match keys of every listing that a file can refer to, as of `readTime`.
- * @typedef {{ listings: Map<string, object>, readTime: Timestamp }} ListingIndex
+ * Every listing that a file can refer to, as of `readTime`.
+ * @typedef {{ listings: Map<string, object>, findListings: Function, readTime: Timestamp }} ListingIndex
  */
+
+function createListingIndex(listings, readTime) {
+  const findListings = createKeyLookup([...listings.values()].filter(({ deleted }) => !deleted));
+  return { listings, findListings, readTime };
+}
 
 export function splitIntoBatches(items, batchSize) {
   return Array.from({ length: Math.ceil(items.length / batchSize) }, (_, index) =>
@@ -54,10 +64,8 @@ export async function loadListingIndex(context, entries) {
     concurrency: QUERY_CONCURRENCY,
   });
   const listings = snapshots.flatMap(({ docs }) => docs.map(readSnapshot));
-  return {
-    listings: new Map(listings.map((listing) => [listing.id, listing])),
-    readTime: countSnapshot.readTime,
-  };
+  const listingsById = new Map(listings.map((listing) => [listing.id, listing]));
+  return createListingIndex(listingsById, countSnapshot.readTime);
 }
 
 /** Returns `index` with the listings written since it was read. `soldCount` keeps its first value. */
@@ -74,5 +82,5 @@ export async function refreshListingIndex(context, index) {
     const { soldCount } = listings.get(listing.id) ?? listing;
     listings.set(listing.id, { ...listing, soldCount });
   }
-  return { listings, readTime };
+  return createListingIndex(listings, readTime);
 }

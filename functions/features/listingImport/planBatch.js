@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { getUniqueValues, indexById } from '@fyeka/domain/collections';
 import { findListingProblems } from '@fyeka/domain/listing';
 import { TIER_FIELDS } from '@fyeka/domain/listingImport';
 import { HttpsError } from 'firebase-functions/https';
@@ -87,31 +86,31 @@ async function planEntry(reader, job, { entry, listing, storedProduct }) {
   return { ...plan, outcome: isNew ? 'created' : 'updated' };
 }
 
+async function planOrRejectEntry(reader, job, match) {
+  try {
+    return await planEntry(reader, job, match);
+  } catch (error) {
+    if (!(error instanceof HttpsError)) throw error;
+    return rejectEntry(match.entry, [error.details]);
+  }
+}
+
 /**
  * Returns an EntryPlan for each of `entries`, and writes nothing.
  * @param {{ now: number, getAll: Function }} reader A transaction, or plain reads for a preview.
  */
-export async function planBatch(reader, job, { entries, index }) {
-  const findListings = createKeyLookup(
-    [...index.listings.values()].filter(({ deleted }) => !deleted),
-  );
-  const lookups = { findListings, findEntries: job.findEntries };
-  const matches = entries.map((entry) => ({ entry, ...matchEntry(entry, lookups) }));
-  const productIds = getUniqueValues(matches.map(({ listing }) => listing?.id));
-  const storedProducts = indexById(await reader.getAll(productIds.map((id) => `products/${id}`)));
+export function planBatch(reader, job, { entries, index }) {
+  const lookups = { findListings: index.findListings, findEntries: job.findEntries };
 
-  async function planMatch({ entry, listing, problem }) {
+  async function planMatchedEntry(entry) {
+    const { listing, problem } = matchEntry(entry, lookups);
     if (problem) return rejectEntry(entry, [problem]);
-    try {
-      return await planEntry(reader, job, {
-        entry,
-        listing,
-        storedProduct: storedProducts[listing?.id],
-      });
-    } catch (error) {
-      if (!(error instanceof HttpsError)) throw error;
-      return rejectEntry(entry, [error.details]);
-    }
+    const plan = await planOrRejectEntry(reader, job, { entry, listing, storedProduct: listing });
+    if (job.dryRun || !listing || plan.outcome === 'unchanged') return plan;
+
+    // The index's copy can be stale, so a change is planned again on the locked document.
+    const [storedProduct] = await reader.getAll([`products/${listing.id}`]);
+    return planOrRejectEntry(reader, job, { entry, listing, storedProduct });
   }
-  return Promise.all(matches.map(planMatch));
+  return Promise.all(entries.map(planMatchedEntry));
 }

@@ -2,6 +2,7 @@ import { getDocuments } from '../../core/documents.js';
 import { createRefusal } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 import { getMatchKeys } from '../listings/productRecord.js';
+import { getSkuLockPath, lockStoreSkus } from '../listings/skuLock.js';
 import { loadListingIndex, refreshListingIndex, splitIntoBatches } from './listingIndex.js';
 import { planBatch } from './planBatch.js';
 
@@ -26,39 +27,37 @@ function writePlan(transaction, { outcome, product }) {
 
 /**
  * Saves `job.entries`, one transaction per batch, and returns their EntryPlans. Each batch locks the
- * store's progress document and then refreshes the index, so it sees what a concurrent import created.
+ * store's SKUs, and refreshes the index if another request has locked them since the last batch.
  */
 export async function saveEntries(context, job) {
-  const progressPath = `listingImports/${job.storeId}`;
+  const progressPath = getSkuLockPath(job.storeId);
   const savedPlans = [];
-  let committedIndex = null;
+  let previousBatch = null;
+
+  function getCurrentIndex(skuRevision) {
+    if (!previousBatch) return loadListingIndex(context, job.entries);
+    if (skuRevision === previousBatch.skuRevision + 1) return previousBatch.index;
+    return refreshListingIndex(context, previousBatch.index);
+  }
 
   async function saveBatch(transaction, entries) {
-    await transaction.get(progressPath);
-    const index = committedIndex
-      ? await refreshListingIndex(context, committedIndex)
-      : await loadListingIndex(context, job.entries);
+    const skuRevision = await lockStoreSkus(transaction, job.storeId);
+    const index = await getCurrentIndex(skuRevision);
     const plans = await planBatch(transaction, job, { entries, index });
     for (const plan of plans) writePlan(transaction, plan);
-    transaction.set(progressPath, {
+    transaction.update(progressPath, {
       requestId: job.requestId,
       processedCount: savedPlans.length + plans.length,
       totalCount: job.entries.length,
     });
-    return { index, plans };
+    return { skuRevision, index, plans };
   }
 
   try {
     for (const entries of splitIntoBatches(job.entries, BATCH_SIZE)) {
-      const { index, plans } = await runTransaction(
-        context,
-        (transaction) => saveBatch(transaction, entries),
-        {
-          queueKeys: [progressPath],
-        },
-      );
-      committedIndex = index;
-      savedPlans.push(...plans);
+      const work = (transaction) => saveBatch(transaction, entries);
+      previousBatch = await runTransaction(context, work, { queueKeys: [progressPath] });
+      savedPlans.push(...previousBatch.plans);
     }
   } catch (error) {
     // `busy` promises that nothing changed, which is false once a batch has been committed.

@@ -8,6 +8,7 @@ import { markCoverPhoto, replacePhotos } from '../media/photoReferences.js';
 import { getMatchKeys, getProductDefaults } from './productRecord.js';
 import { runListingTransaction } from './runListingTransaction.js';
 import { findSaleConflict } from './saleConflict.js';
+import { getSkuLockPath, lockStoreSkus } from './skuLock.js';
 import { applyVariantEdit } from './variantStock.js';
 
 async function checkCategory(transaction, categoryId) {
@@ -22,6 +23,7 @@ async function savePhotos(transaction, previousUrls, urls) {
 }
 
 async function checkSkuIsUnique(transaction, { storeId, skuKey }) {
+  await lockStoreSkus(transaction, storeId);
   const query = transaction.context.db
     .collection('products')
     .where('storeId', '==', storeId)
@@ -65,7 +67,8 @@ async function createListing(context, { requestId, stock, fields }) {
     await writeListing(transaction, baseProduct, fields);
   }
 
-  await runTransaction(context, writeNewListing, { queueKeys: [path] });
+  const queueKeys = fields.sku ? [path, getSkuLockPath(storeId)] : [path];
+  await runTransaction(context, writeNewListing, { queueKeys });
   return { productId };
 }
 
