@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from './limits.js';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits.js';
 import { parsePhone } from './phone.js';
 import { REGIONS } from './regions.js';
 import { findParseProblem, findTextProblem } from './validation.js';
@@ -13,6 +13,15 @@ export function findStoreProblems({ name, region, phone }) {
     REGIONS.includes(region) ? null : { reason: 'required', field: 'region' },
     findParseProblem('phone', parsePhone(phone)),
   ].filter(Boolean);
+}
+
+export function findDeclineNoteProblem({ note }) {
+  return findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired: false });
+}
+
+/** Tests whether `store` has never been approved. */
+export function isStoreApplication({ status }) {
+  return status === 'pending' || status === 'declined';
 }
 
 /** Returns what the platform owes a store in all; it is negative when the store owes. */

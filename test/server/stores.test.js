@@ -54,6 +54,61 @@ test('the owner is told of each change of status once', async () => {
   assert.deepEqual(items.map(({ kind }) => kind).sort(), ['storeApproved', 'storeSuspended']);
 });
 
+test('a declined applicant is told, and the note stays out of the public store', async () => {
+  const applicant = await createApplicant();
+  await reviewStore(applicant, { status: 'declined', note: 'No answer.' });
+  const [item] = await shop.listDocuments(`profiles/${applicant.id}/inbox`);
+  assertFields(item, { kind: 'storeDeclined' });
+  assertFields(await shop.getDocument(`stores/${applicant.storeId}`), {
+    status: 'declined',
+    note: undefined,
+    declineNote: undefined,
+  });
+});
+
+test('suspending an application declines it', async () => {
+  const applicant = await createApplicant();
+  await reviewStore(applicant, { status: 'suspended' });
+  assertFields(await shop.getDocument(`stores/${applicant.storeId}`), { status: 'declined' });
+});
+
+test('a declined applicant applies again', async () => {
+  const applicant = await createApplicant();
+  await reviewStore(applicant, { status: 'declined' });
+  await shop.call(applicant, 'applyForStore', { ...APPLICATION, name: 'Jiko Bora' });
+  assertFields(await shop.getDocument(`stores/${applicant.storeId}`), {
+    name: 'Jiko Bora',
+    status: 'pending',
+  });
+});
+
+test('a suspended seller cannot apply again', async () => {
+  const seller = await shop.createSeller();
+  await reviewStore(seller, { status: 'suspended' });
+  await assertRefused(shop.call(seller, 'applyForStore', APPLICATION), 'storeExists');
+});
+
+test('an approved store cannot be declined', async () => {
+  const seller = await shop.createSeller();
+  await assertRefused(reviewStore(seller, { status: 'declined' }), 'storeAlreadyApproved');
+});
+
+test('a declined applicant cannot be messaged as a store', async () => {
+  const { storeId } = await createApplicant();
+  await reviewStore({ storeId }, { status: 'declined' });
+  await assertRefused(shop.call(operator, 'openStoreThread', { storeId }), 'notFound');
+});
+
+test("deleting a declined applicant's account erases the operator's note", async () => {
+  const applicant = await createApplicant();
+  await reviewStore(applicant, { status: 'declined', note: 'Upendo did not answer.' });
+  await shop.call(applicant, 'deleteAccount');
+  const [action] = await shop.listDocuments('operatorActions', {
+    'input.storeId': applicant.storeId,
+  });
+  assert.equal(action.input.note, '');
+});
+
 test('a suspended store cannot sell', async () => {
   const [seller, shopper] = await Promise.all([shop.createSeller(), shop.createShopper()]);
   const product = await shop.createProduct(seller);

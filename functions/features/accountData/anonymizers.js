@@ -11,7 +11,7 @@ function getAnonymousAddress({ region }) {
 async function eraseOperatorNotes(transaction, idField, id) {
   const actions = transaction.context.db.collection('operatorActions');
   for (const action of await transaction.list(actions.where(`input.${idField}`, '==', id))) {
-    transaction.update(`operatorActions/${action.id}`, { input: { ...action.input, note: '' } });
+    transaction.update(`operatorActions/${action.id}`, eraseActionNote(transaction, action));
   }
 }
 
@@ -55,4 +55,8 @@ export async function eraseReportResolution(transaction, { id }) {
 export async function anonymizeCampaign(transaction, campaign) {
   if (campaign.holdsUnit) await closeCampaign(transaction, campaign);
   return { firstName: '' };
+}
+
+export function eraseActionNote(_transaction, { input }) {
+  return { input: { ...input, note: '' } };
 }

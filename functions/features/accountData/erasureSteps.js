@@ -5,6 +5,7 @@ import {
   anonymizeParcel,
   anonymizePayout,
   anonymizeSellerReturn,
+  eraseActionNote,
   eraseReportResolution,
 } from './anonymizers.js';
 
@@ -28,6 +29,7 @@ export function listErasureSteps(db, { id: profileId, storeId }) {
   const queryOwn = (collection) => queryBy(collection, 'profileId');
   const queryGroupBy = (group, field) => db.collectionGroup(group).where(field, '==', profileId);
   const listings = db.collection('products').where('storeId', '==', storeId);
+  const storeActions = db.collection('operatorActions').where('input.storeId', '==', storeId);
 
   return [
     // First, so that no further commission accrues to the account.
@@ -63,6 +65,7 @@ export function listErasureSteps(db, { id: profileId, storeId }) {
     createAnonymizeStep(queryOwn('payouts'), anonymizePayout),
     createUpdateStep(queryBy('operatorActions', 'operatorId'), { operatorName: '' }),
 
+    createAnonymizeStep(storeActions, eraseActionNote),
     createAnonymizeStep(queryBy('returns', 'sellerId'), anonymizeSellerReturn),
     createUpdateStep(listings.where('deleted', '==', false), {
       active: false,

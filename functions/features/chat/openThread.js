@@ -1,4 +1,5 @@
 import { MAX_NEW_THREADS_PER_HOUR } from '@fyeka/domain/chat';
+import { isStoreApplication } from '@fyeka/domain/store';
 import { HOUR_MS } from '@fyeka/domain/time';
 import { deriveId } from '../../core/ids.js';
 import { consumeRateLimit } from '../../core/rateLimit.js';
@@ -38,8 +39,8 @@ async function findOrCreateThread(transaction, shopper, store) {
 /** A suspended store can be contacted, because its open orders continue. */
 export function openStoreThread(context, { storeId }) {
   return runTransaction(context, async (transaction) => {
-    const isReviewed = ({ status }) => status !== 'pending';
-    const store = await transaction.getRequired(`stores/${storeId}`, isReviewed);
+    const isApproved = (candidate) => !isStoreApplication(candidate);
+    const store = await transaction.getRequired(`stores/${storeId}`, isApproved);
     if (store.ownerId === context.caller.id) throw createRefusal('ownStoreChat');
     return findOrCreateThread(transaction, context.caller, store);
   });

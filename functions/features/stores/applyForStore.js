@@ -3,16 +3,18 @@ import { generateId } from '../../core/ids.js';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 
+/** Creates the caller's application, or replaces one that was declined. */
 export function applyForStore(context, { name, region, phone }) {
   throwIfProblem(findStoreNameProblem(name));
   const ownerId = context.caller.id;
 
   async function createStore(transaction) {
     const owner = await transaction.get(`profiles/${ownerId}`);
-    if (owner.storeId) throw createRefusal('storeExists');
+    const existingStore = owner.storeId && (await transaction.get(`stores/${owner.storeId}`));
+    if (existingStore && existingStore.status !== 'declined') throw createRefusal('storeExists');
 
-    const storeId = generateId();
-    transaction.create(`stores/${storeId}`, {
+    const storeId = owner.storeId ?? generateId();
+    transaction.set(`stores/${storeId}`, {
       ownerId,
       name,
       region,
@@ -24,7 +26,7 @@ export function applyForStore(context, { name, region, phone }) {
       createdAt: transaction.now,
     });
     // A store is public, so its phone number has its own document.
-    transaction.create(`storeContacts/${storeId}`, { ownerId, phone });
+    transaction.set(`storeContacts/${storeId}`, { ownerId, phone });
     transaction.update(`profiles/${ownerId}`, { storeId });
     return { storeId };
   }

@@ -24,3 +24,21 @@ export function describeStoreSuspended({ name }) {
     },
   };
 }
+
+export function describeStoreDeclined({ name }) {
+  return {
+    kind: 'storeDeclined',
+    topic: 'orders',
+    link: '/open-store',
+    text: {
+      en: {
+        title: 'Your application was declined',
+        body: `We did not approve ${name}. You can apply again.`,
+      },
+      sw: {
+        title: 'Ombi lako limekataliwa',
+        body: `Hatujaidhinisha duka la ${name}. Unaweza kuomba tena.`,
+      },
+    },
+  };
+}

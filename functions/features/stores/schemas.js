@@ -1,7 +1,13 @@
 import { MAX_NAME_LENGTH } from '@fyeka/domain/limits';
 import { z } from 'zod';
 import { mediaUrlSchema } from '../../core/mediaUrls.js';
-import { createTextSchema, idSchema, phoneSchema, regionSchema } from '../../core/schemas.js';
+import {
+  createTextSchema,
+  idSchema,
+  noteSchema,
+  phoneSchema,
+  regionSchema,
+} from '../../core/schemas.js';
 
 export const applyForStoreSchema = z.strictObject({
   name: createTextSchema(MAX_NAME_LENGTH),
@@ -11,7 +17,8 @@ export const applyForStoreSchema = z.strictObject({
 
 export const reviewStoreSchema = z.strictObject({
   storeId: idSchema,
-  status: z.enum(['active', 'suspended']),
+  status: z.enum(['active', 'suspended', 'declined']),
+  note: noteSchema.optional(),
   isOfficial: z.boolean().optional(),
   brand: createTextSchema(MAX_NAME_LENGTH).nullish(),
 });

@@ -1,4 +1,5 @@
 import { MAX_TITLE_LENGTH } from '@fyeka/domain/listing';
+import { isStoreApplication } from '@fyeka/domain/store';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,9 +29,9 @@ function StoreReview({ store }) {
   const header = (
     <>
       <StoreReviewCard store={store} />
-      {store.status !== 'pending' && <StoreBalanceCard store={store} />}
+      {!isStoreApplication(store) && <StoreBalanceCard store={store} />}
       <SectionHeader title={t('tabs.listings')} />
-      {store.status !== 'pending' && (
+      {!isStoreApplication(store) && (
         <SearchField
           value={typedText}
           onChangeText={setTypedText}

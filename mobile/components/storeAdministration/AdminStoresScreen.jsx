@@ -11,7 +11,7 @@ import Screen from '../ui/Screen';
 import Tabs from '../ui/Tabs';
 import StoreSummary from './StoreSummary';
 
-const STATUSES = ['pending', 'active', 'suspended'];
+const STATUSES = ['pending', 'active', 'suspended', 'declined'];
 
 const setStatus = (status) => router.setParams({ status });
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
 import { useOwnStore } from '../../hooks/useOwnStore';
+import { useStoreContact } from '../../hooks/useStoreAdministration';
 import Card from '../ui/Card';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
@@ -21,11 +22,28 @@ const STATUS_STEPS = {
   suspended: { illustration: 'lock', tone: 'danger', onAction: () => router.push('/help') },
 };
 
+function DeclinedApplication({ store }) {
+  const { t } = useTranslation();
+  const contact = useStoreContact(store.id);
+  if (contact.data)
+    return <StoreApplicationScreen declinedApplication={{ ...store, ...contact.data }} />;
+
+  return (
+    <Screen
+      width="form"
+      header={<Header title={t('openStore.statusTitle')} fallbackHref="/profile" />}
+    >
+      <QueryView query={contact} />
+    </Screen>
+  );
+}
+
 export default function OpenStoreScreen() {
   const { t } = useTranslation();
   const { profile } = useAccount();
   const ownStore = useOwnStore();
   if (!profile.storeId) return <StoreApplicationScreen />;
+  if (ownStore.data?.status === 'declined') return <DeclinedApplication store={ownStore.data} />;
 
   return (
     <Screen

@@ -12,6 +12,7 @@ import Card from '../ui/Card';
 import Header from '../ui/Header';
 import Illustration from '../ui/Illustration';
 import ListItem from '../ui/ListItem';
+import Notice from '../ui/Notice';
 import Row from '../ui/Row';
 import Screen from '../ui/Screen';
 import Text from '../ui/Text';
@@ -23,12 +24,19 @@ const BENEFITS = [
   { name: 'delivery', icon: 'bicycle-outline', tone: 'transit' },
 ];
 
-export default function StoreApplicationScreen() {
+/** With `declinedApplication`, the form starts from its details and shows the operator's note. */
+export default function StoreApplicationScreen({ declinedApplication }) {
   const { t } = useTranslation();
   const { profile } = useAccount();
   const feePercent = useShopConfig().data?.settings.platformFeePercent;
+  const {
+    name = '',
+    region = null,
+    phone = profile.phone,
+    declineNote,
+  } = declinedApplication ?? {};
   const form = useActionForm({
-    defaultValues: { name: '', region: null, phone: formatPhone(profile.phone ?? '') },
+    defaultValues: { name, region, phone: formatPhone(phone ?? '') },
     check: findStoreProblems,
     action: useApplyForStore(),
   });
@@ -43,6 +51,18 @@ export default function StoreApplicationScreen() {
       }
     >
       <OfflineNotice />
+      {declinedApplication && (
+        <Notice
+          tone="danger"
+          icon="close-circle-outline"
+          title={t('openStore.declined.title')}
+          message={
+            declineNote
+              ? t('openStore.declined.messageWithNote', { note: declineNote })
+              : t('openStore.declined.message')
+          }
+        />
+      )}
       <Card gap="xs">
         <Row gap="md">
           <Illustration name="store" size={56} />

@@ -1,4 +1,5 @@
 import { formatPhone } from '@fyeka/domain/phone';
+import { isStoreApplication } from '@fyeka/domain/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ import ListItem from '../ui/ListItem';
 import QueryView from '../ui/QueryView';
 import { showToast } from '../ui/showToast';
 import Skeleton from '../ui/Skeleton';
+import DeclineApplicationSheet from './DeclineApplicationSheet';
 import OfficialMarkSheet from './OfficialMarkSheet';
 import StoreSummary from './StoreSummary';
 
@@ -38,17 +40,17 @@ function OwnerItem({ store }) {
 
 export default function StoreReviewCard({ store }) {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [sheetName, setSheetName] = useState(null);
   const approval = useReviewStore(() => showToast(t('adminStores.approved')));
   const suspension = useReviewStore(() => showToast(t('adminStores.suspendedToast')));
-  const isApplication = store.status === 'pending';
-  const suspendKey = isApplication ? 'adminStores.decline' : 'adminStores.suspend';
+  const isApplication = isStoreApplication(store);
+  const closeSheet = () => setSheetName(null);
 
   async function confirmSuspension() {
     const isConfirmed = await confirmAction({
-      title: t(`${suspendKey}.title`, { name: store.name }),
-      message: t(`${suspendKey}.message`),
-      confirmLabel: t(`${suspendKey}.action`),
+      title: t('adminStores.suspend.title', { name: store.name }),
+      message: t('adminStores.suspend.message'),
+      confirmLabel: t('adminStores.suspend.action'),
       isDestructive: true,
     });
     if (isConfirmed) suspension.run({ storeId: store.id, status: 'suspended' });
@@ -65,7 +67,7 @@ export default function StoreReviewCard({ store }) {
             icon="shield-checkmark-outline"
             title={t('adminStores.official.title')}
             subtitle={store.isOfficial ? store.brand : t('adminStores.official.none')}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => setSheetName('officialMark')}
           />
         )}
       </Column>
@@ -76,16 +78,25 @@ export default function StoreReviewCard({ store }) {
           onPress={() => approval.run({ storeId: store.id, status: 'active' })}
         />
       )}
-      {store.status !== 'suspended' && (
+      {store.status === 'pending' && (
         <Button
           variant="danger"
           size="small"
-          label={t(`${suspendKey}.action`)}
+          label={t('adminStores.decline.action')}
+          onPress={() => setSheetName('decline')}
+        />
+      )}
+      {store.status === 'active' && (
+        <Button
+          variant="danger"
+          size="small"
+          label={t('adminStores.suspend.action')}
           loading={suspension.isPending}
           onPress={confirmSuspension}
         />
       )}
-      {isSheetOpen && <OfficialMarkSheet store={store} onClose={() => setIsSheetOpen(false)} />}
+      {sheetName === 'officialMark' && <OfficialMarkSheet store={store} onClose={closeSheet} />}
+      {sheetName === 'decline' && <DeclineApplicationSheet store={store} onClose={closeSheet} />}
     </Card>
   );
 }

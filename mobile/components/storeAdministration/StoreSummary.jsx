@@ -7,7 +7,12 @@ import Pill from '../ui/Pill';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 
-const STATUS_TONES = { pending: 'waiting', active: 'success', suspended: 'danger' };
+const STATUS_TONES = {
+  pending: 'waiting',
+  active: 'success',
+  suspended: 'danger',
+  declined: 'neutral',
+};
 
 export default function StoreSummary({ store }) {
   const { t } = useTranslation();
