@@ -1,3 +1,5 @@
+import { useIsFocused } from 'expo-router';
+
 import {
   applyForStore,
   describeStoresByStatus,
@@ -10,7 +12,11 @@ import { usePagedList } from './usePagedList';
 
 const invalidates = [['stores'], ['storeContacts'], ['products']];
 
-export const useStoresByStatus = (status) => usePagedList(describeStoresByStatus(status));
+/** Refetched whenever its tab regains focus, because applications arrive while it stays mounted. */
+export function useStoresByStatus(status) {
+  return usePagedList(describeStoresByStatus(status), { staleTime: 0, enabled: useIsFocused() });
+}
+
 export const useStoreContact = (storeId) => useDocument('storeContacts', storeId, { gcTime: 0 });
 
 export const useApplyForStore = () => useAction(applyForStore, { invalidates });

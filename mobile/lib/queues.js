@@ -5,6 +5,7 @@ import { MAX_QUEUE_COUNT } from './fulfilment';
 /**
  * The operator's queues, in display order. Each has the route `/admin/queue/<name>` and the texts
  * `queues.<name>.title`, `.subtitle` and `.empty`. It is listed by `sortField`, ascending.
+ * One with `href` is listed by that screen instead.
  */
 export const QUEUES = {
   transfers: {
@@ -41,6 +42,13 @@ export const QUEUES = {
     sortField: 'net',
     icon: 'cash-outline',
     tone: 'waiting',
+  },
+  applications: {
+    collection: 'stores',
+    getFilters: () => [['status', '==', 'pending']],
+    href: '/admin/stores?status=pending',
+    icon: 'storefront-outline',
+    tone: 'brand',
   },
   reports: {
     collection: 'reports',

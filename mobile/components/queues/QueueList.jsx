@@ -21,7 +21,7 @@ export default function QueueList() {
     <QueryView query={query} skeleton={<ListSkeleton rowCount={QUEUE_ENTRIES.length} />}>
       {(lengths) => (
         <Card>
-          {QUEUE_ENTRIES.map(([name, { icon, tone }]) => (
+          {QUEUE_ENTRIES.map(([name, { icon, tone, href }]) => (
             <ListItem
               key={name}
               icon={icon}
@@ -36,7 +36,7 @@ export default function QueueList() {
                   />
                 </Row>
               }
-              onPress={() => router.push(`/admin/queue/${name}`)}
+              onPress={() => router.navigate(href ?? `/admin/queue/${name}`)}
             />
           ))}
         </Card>
