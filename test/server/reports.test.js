@@ -124,6 +124,28 @@ describe("the operator's decision", { concurrency: true }, () => {
     await assertRefused(shop.sendMessage(shopper, thread), 'accountBlocked');
   });
 
+  for (const decision of ['hideListing', 'dismiss']) {
+    test(`${decision} closes every report of that listing and no other`, async () => {
+      const { shop, shopper, seller, reportListing, resolveReport, listOpenReports } =
+        await createScenario();
+      const otherProduct = await shop.createProduct(seller);
+      const unrelatedReport = await reportListing(shopper, { targetId: otherProduct.id });
+      await reportListing(await shop.createShopper());
+      await resolveReport(await reportListing(shopper), decision);
+      assert.deepEqual(await listOpenReports(), [unrelatedReport]);
+    });
+  }
+
+  test('dismiss leaves open a report of the listing as it was edited later', async () => {
+    const { shop, shopper, product, reportListing, resolveReport, listOpenReports } =
+      await createScenario();
+    const report = await reportListing(shopper);
+    await shop.db.doc(`products/${product.id}`).update({ description: 'Pay my own number.' });
+    const laterReport = await reportListing(await shop.createShopper());
+    await resolveReport(report, 'dismiss');
+    assert.deepEqual(await listOpenReports(), [laterReport]);
+  });
+
   test('must match the kind of report', async () => {
     const { shopper, reportListing, resolveReport } = await createScenario();
     const report = await reportListing(shopper);
