@@ -40,3 +40,10 @@ export function getMaxSaleCost(product, { salePrice, qtyLimit }) {
 export function getDiscountPercent({ regularPrice, salePrice }) {
   return Math.floor(((regularPrice - salePrice) * 100) / regularPrice);
 }
+
+/** Returns the one of `sales` that has the largest discount, or null. */
+export function findTopSale(sales) {
+  const compareDiscounts = (first, second) =>
+    getDiscountPercent(second) - getDiscountPercent(first);
+  return [...sales].sort(compareDiscounts)[0] ?? null;
+}

@@ -1,11 +1,20 @@
 import { HOUR_MS, MINUTE_MS } from '@fyeka/domain/time';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import DealsScreen from '../../mobile/components/deals/DealsScreen';
 import FlashSaleStrip from '../../mobile/components/deals/FlashSaleStrip';
 import VoucherBanners from '../../mobile/components/deals/VoucherBanners';
+import { listDeals } from '../../mobile/lib/deals';
 import { primeShopConfig } from '../../mobile/lib/shopConfig';
 import { useCartStore } from '../../mobile/store/cartStore';
 import { renderWithProviders } from './support/render';
+
+jest.mock('../../mobile/lib/deals');
+jest.mock('../../mobile/components/slash/SlashSection', () => () => null);
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useIsFocused: () => true,
+}));
 
 const SERVER_TIME = Date.parse('2027-03-10T09:00:00Z');
 const SALE = {
@@ -64,4 +73,40 @@ test('Use puts the voucher code in the cart', () => {
   renderWithProviders(<VoucherBanners vouchers={[VOUCHER]} />);
   fireEvent.press(screen.getByRole('button', { name: 'Use' }));
   expect(useCartStore.getState().voucherCode).toBe('LEO5000');
+});
+
+describe('"Show more" on the Deals tab', () => {
+  async function loadSecondPage(cursors, items) {
+    listDeals.mockReset().mockResolvedValue({ items, cursor: null });
+    listDeals.mockResolvedValueOnce({
+      items: [SALE],
+      vouchers: [VOUCHER],
+      cursor: null,
+      ...cursors,
+    });
+    renderWithProviders(<DealsScreen />);
+    const button = await screen.findByRole('button', { name: 'Show more' });
+    await act(async () => fireEvent.press(button));
+  }
+
+  test('adds the next vouchers', async () => {
+    await loadSecondPage({ voucherCursor: VOUCHER.id }, [
+      { ...VOUCHER, id: 'next', code: 'KESHO' },
+    ]);
+    expect(await screen.findByText(/KESHO/)).toBeOnTheScreen();
+    expect(listDeals).toHaveBeenLastCalledWith({ list: 'vouchers', cursor: VOUCHER.id });
+  });
+
+  test('adds the next upcoming sales', async () => {
+    const nextSale = {
+      ...SALE,
+      id: 'next',
+      productId: 'teapot',
+      title: 'Teapot',
+      startAt: SERVER_TIME + MINUTE_MS,
+    };
+    await loadSecondPage({ upcomingCursor: SALE.id }, [nextSale]);
+    expect(await screen.findByText('Teapot')).toBeOnTheScreen();
+    expect(listDeals).toHaveBeenLastCalledWith({ list: 'upcomingSales', cursor: SALE.id });
+  });
 });

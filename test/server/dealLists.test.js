@@ -59,6 +59,34 @@ describe('the lists of deals', { concurrency: true }, () => {
     assert.equal(secondPage.cursor, null);
   });
 
+  test('page through every live voucher once', async () => {
+    const { shop, createVoucher } = await createDealShop();
+    const vouchers = [];
+    while (vouchers.length < 6)
+      vouchers.push(await createVoucher({ code: `LEO${vouchers.length}` }));
+    const firstPage = await shop.call(null, 'listDeals');
+    const secondPage = await shop.call(null, 'listDeals', {
+      list: 'vouchers',
+      cursor: firstPage.voucherCursor,
+    });
+    assert.deepEqual(getIds([...firstPage.vouchers, ...secondPage.items]), getIds(vouchers).sort());
+  });
+
+  test('page through every upcoming sale once', async () => {
+    const { shop, createSale } = await createDealShop();
+    const sales = [];
+    while (sales.length < 13) {
+      const startAt = shop.clock.getTime() + (sales.length + 1) * MINUTE_MS;
+      sales.push(await createSale({ startAt, endAt: startAt + MINUTE_MS }));
+    }
+    const firstPage = await shop.call(null, 'listDeals');
+    const secondPage = await shop.call(null, 'listDeals', {
+      list: 'upcomingSales',
+      cursor: firstPage.upcomingCursor,
+    });
+    assert.deepEqual(getIds([...firstPage.items, ...secondPage.items]), getIds(sales));
+  });
+
   test('are split by status for the operator', async () => {
     const { shop, operator, createSale } = await createDealShop();
     const now = shop.clock.getTime();

@@ -26,6 +26,7 @@ const MALFORMED_DOCUMENTS = {
   removeUnusedMedia: ['media/0', { usageCheckAt: 1, ownerId: 'not/an-id' }],
   renewSearchSnapshot: ['products/0', { active: true, changedAt: FieldValue.serverTimestamp() }],
   repeatDailyDeals: ['dealRepeats/0', { active: true, nextStartAt: 1 }],
+  sendDailyOffers: ['profiles/0', { notifications: { marketing: true } }],
   writeDailySummaries: ['parcels/1', { status: 'delivered', confirmedAt: Date.UTC(2027, 2, 12) }],
 };
 

@@ -11,6 +11,7 @@ import {
   saveVoucherSchema,
   stopDealSchema,
 } from './schemas.js';
+import { sendDailyOffers } from './sendDailyOffers.js';
 import { stopFlashSale, stopVoucher } from './stopDeal.js';
 
 export const callables = {
@@ -25,4 +26,6 @@ export const callables = {
 export const jobs = {
   repeatDailyDeals: { schedule: 'every 15 minutes', run: repeatDailyDeals },
   pruneFlashWindows: { schedule: 'every 60 minutes', run: pruneFlashWindows },
+  // The second run completes an interrupted first one, and covers deals that start late.
+  sendDailyOffers: { schedule: '0 9,15 * * *', run: sendDailyOffers },
 };

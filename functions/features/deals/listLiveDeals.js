@@ -11,7 +11,7 @@ const CARD_BUILDERS = { flashSales: buildSaleCards, vouchers: buildVoucherCards 
 const HOME_LIMITS = { saleCount: 8, voucherCount: 3, upcomingCount: 8, horizonMs: HOUR_MS };
 const DEALS_TAB_LIMITS = {
   saleCount: 7,
-  voucherCount: 20,
+  voucherCount: 5,
   upcomingCount: 12,
   horizonMs: DEAL_LEAD_TIME_MS,
 };
@@ -39,23 +39,26 @@ function listLiveCards(context, collection, { pageSize, cursor }) {
   return listCards(context.db, { collection, query, pageSize, cursor });
 }
 
-function listUpcomingCards(context, collection, { upcomingCount, horizonMs }) {
+function listUpcomingCards(context, collection, { pageSize, horizonMs, cursor }) {
   const scheduledQuery = queryPublicDeals(context, collection, 'scheduled');
   const query = scheduledQuery.where('startAt', '<=', context.now + horizonMs);
-  return listCards(context.db, { collection, query, pageSize: upcomingCount });
+  return listCards(context.db, { collection, query, pageSize, cursor });
 }
 
 async function listFirstPage(context, limits) {
+  const upcomingPage = { pageSize: limits.upcomingCount, horizonMs: limits.horizonMs };
   const [liveSales, upcomingSales, liveVouchers, upcomingVouchers] = await Promise.all([
     listLiveCards(context, 'flashSales', { pageSize: limits.saleCount }),
-    listUpcomingCards(context, 'flashSales', limits),
+    listUpcomingCards(context, 'flashSales', upcomingPage),
     listLiveCards(context, 'vouchers', { pageSize: limits.voucherCount }),
-    listUpcomingCards(context, 'vouchers', limits),
+    listUpcomingCards(context, 'vouchers', upcomingPage),
   ]);
   return {
     items: [...liveSales.items, ...upcomingSales.items],
     vouchers: [...liveVouchers.items, ...upcomingVouchers.items],
     cursor: liveSales.cursor,
+    upcomingCursor: upcomingSales.cursor,
+    voucherCursor: liveVouchers.cursor,
   };
 }
 
@@ -65,8 +68,10 @@ export async function listLiveDeals(context) {
   return { flashSales: items, vouchers };
 }
 
-/** Pages through live flash sales. The first page also has upcoming sales and the vouchers. */
-export function listDeals(context, { cursor }) {
+/** Returns the first page of every list, each with its cursor, or the page of `list` after `cursor`. */
+export function listDeals(context, { list, cursor }) {
   if (!cursor) return listFirstPage(context, DEALS_TAB_LIMITS);
-  return listLiveCards(context, 'flashSales', { pageSize: NEXT_PAGE_SIZE, cursor });
+  const page = { pageSize: NEXT_PAGE_SIZE, horizonMs: DEALS_TAB_LIMITS.horizonMs, cursor };
+  if (list === 'upcomingSales') return listUpcomingCards(context, 'flashSales', page);
+  return listLiveCards(context, list, page);
 }

@@ -33,7 +33,10 @@ export const saveVoucherSchema = z.strictObject({
 
 export const stopDealSchema = z.strictObject({ id: idSchema });
 
-export const listDealsSchema = z.strictObject({ cursor: idSchema.nullish() });
+export const listDealsSchema = z.strictObject({
+  list: z.enum(['flashSales', 'upcomingSales', 'vouchers']).default('flashSales'),
+  cursor: idSchema.nullish(),
+});
 
 export const listOperatorDealsSchema = z.strictObject({
   type: z.enum(['flashSales', 'vouchers']),

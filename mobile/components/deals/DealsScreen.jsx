@@ -1,12 +1,13 @@
-import { getDiscountPercent } from '@fyeka/domain/flashSales';
+import { findTopSale } from '@fyeka/domain/flashSales';
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useDeals, useDealsByStatus, useRefreshDeals } from '../../hooks/useDeals';
+import { useDeals, useDealsByStatus, useLaterDeals, useRefreshDeals } from '../../hooks/useDeals';
 import SlashSection from '../slash/SlashSection';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
 import PagedList from '../ui/PagedList';
+import PagedListFooter from '../ui/PagedListFooter';
 import Screen from '../ui/Screen';
 import ScrollRow from '../ui/ScrollRow';
 import SectionHeader from '../ui/SectionHeader';
@@ -15,23 +16,24 @@ import TopDealCard from './TopDealCard';
 import VoucherBanners from './VoucherBanners';
 
 const renderSale = ({ item }) => <FlashSaleCard sale={item} />;
-const compareDiscounts = (first, second) => getDiscountPercent(second) - getDiscountPercent(first);
 
-function VoucherSection({ vouchers }) {
+function VoucherSection({ firstPage: { vouchers = [], voucherCursor } = {} }) {
   const { t } = useTranslation();
-  const { liveDeals } = useDealsByStatus(vouchers);
-  if (liveDeals.length === 0) return null;
+  const laterVouchers = useLaterDeals('vouchers', voucherCursor);
+  const { liveDeals } = useDealsByStatus([...vouchers, ...laterVouchers.data]);
+  if (liveDeals.length === 0 && !laterVouchers.hasNextPage) return null;
   return (
     <>
       <SectionHeader title={t('deals.vouchers')} />
       <VoucherBanners showAll vouchers={liveDeals} />
+      <PagedListFooter query={laterVouchers} />
     </>
   );
 }
 
-function UpcomingSection({ sales }) {
+function UpcomingSection({ sales, laterSales }) {
   const { t } = useTranslation();
-  if (sales.length === 0) return null;
+  if (sales.length === 0 && !laterSales.hasNextPage) return null;
   return (
     <>
       <SectionHeader title={t('deals.comingUp')} />
@@ -40,6 +42,7 @@ function UpcomingSection({ sales }) {
           <FlashSaleCard key={sale.id} compact isUpcoming sale={sale} />
         ))}
       </ScrollRow>
+      <PagedListFooter query={laterSales} />
     </>
   );
 }
@@ -62,10 +65,11 @@ export default function DealsScreen() {
   const { t } = useTranslation();
   const refreshDeals = useRefreshDeals();
   const deals = useDeals();
-  const { liveDeals, scheduledDeals } = useDealsByStatus(deals.data);
+  const laterSales = useLaterDeals('upcomingSales', deals.firstPage?.upcomingCursor);
+  const { liveDeals, scheduledDeals } = useDealsByStatus(deals.data?.concat(laterSales.data));
   // Chosen from the first page, so that loading more does not replace it.
   const firstPageSales = useDealsByStatus(deals.firstPage?.items).liveDeals;
-  const [topDeal] = [...firstPageSales].sort(compareDiscounts);
+  const topDeal = findTopSale(firstPageSales);
   const otherSales = liveDeals.filter((sale) => sale.id !== topDeal?.id);
   const liveProductIds = new Set(liveDeals.map((sale) => sale.productId));
   const upcomingSales = scheduledDeals.filter((sale) => !liveProductIds.has(sale.productId));
@@ -83,13 +87,13 @@ export default function DealsScreen() {
         header={
           <>
             {topDeal && <TopDealCard sale={topDeal} />}
-            <VoucherSection vouchers={deals.firstPage?.vouchers} />
+            <VoucherSection firstPage={deals.firstPage} />
             {otherSales.length > 0 && <SectionHeader title={t('deals.flashSales')} />}
           </>
         }
         footer={
           <>
-            <UpcomingSection sales={upcomingSales} />
+            <UpcomingSection sales={upcomingSales} laterSales={laterSales} />
             <SlashSection />
           </>
         }

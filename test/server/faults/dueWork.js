@@ -53,5 +53,9 @@ export async function createDueWork(shop) {
   for (const { paymentId, total } of paidOrders) {
     shop.services.gateway.resultsByReference.set(paymentId, { status: 'paid', amount: total });
   }
+  await shop.createVoucher({ operator });
+  for (const { id } of [buyer, seller]) {
+    await shop.db.doc(`profiles/${id}`).update({ 'notifications.marketing': true });
+  }
   shop.clock.advanceTime(MINUTE_MS);
 }
