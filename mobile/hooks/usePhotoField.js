@@ -8,7 +8,7 @@ import { discardPhoto, uploadPhoto } from '../lib/photos';
  * Binds an array of photo URLs to a form. `uploads` holds the unfinished photos, each
  * `{ id, uri, status, error }`; the field is invalid while there is one.
  */
-export function usePhotoField({ control, name, purpose }) {
+export function usePhotoField({ control, name, purpose, trackUploads }) {
   const [uploads, setUploads] = useState([]);
   const unfinishedIds = useRef(new Set());
   const unsavedUrls = useRef(new Set());
@@ -24,6 +24,9 @@ export function usePhotoField({ control, name, purpose }) {
   useEffect(() => {
     latestUrls.current = field.value;
   }, [field.value]);
+
+  const hasUploads = uploads.length > 0;
+  useEffect(() => (hasUploads ? trackUploads?.() : undefined), [hasUploads, trackUploads]);
 
   // Leaving the form cancels the queued uploads.
   useEffect(() => {

@@ -1,13 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import ReturnForm from '../../mobile/components/returns/ReturnForm';
+import { useDiscardGuard } from '../../mobile/components/ui/useDiscardGuard';
 import { ServerError } from '../../mobile/lib/errors';
 import { requestReturn } from '../../mobile/lib/returns';
 import { renderWithProviders, signInAs } from './support/render';
 
 jest.mock('../../mobile/lib/returns');
 jest.mock('../../mobile/components/ui/useDiscardGuard', () => ({
-  useDiscardGuard: () => jest.fn(),
+  useDiscardGuard: jest.fn(() => jest.fn()),
+}));
+jest.mock('../../mobile/lib/photos', () => ({
+  pickPhotos: async () => ['damage.jpg'],
+  uploadPhoto: () => new Promise(() => {}),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-router', () => ({
@@ -65,4 +70,12 @@ test('a retry after a timeout sends the same request', async () => {
   const [[firstInput], [secondInput]] = requestReturn.mock.calls;
   expect(firstInput.requestId).toEqual(expect.any(String));
   expect(secondInput).toEqual(firstInput);
+});
+
+test('the form guards against leaving only while its upload is unfinished', async () => {
+  renderForm();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /gallery/i })));
+  expect(useDiscardGuard).toHaveBeenLastCalledWith(true);
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: /^Remove/ })));
+  expect(useDiscardGuard).toHaveBeenLastCalledWith(false);
 });

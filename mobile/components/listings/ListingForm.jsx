@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSaveListing } from '../../hooks/useListings';
+import { useUploadTracker } from '../../hooks/useUploadTracker';
 import OfflineNotice from '../account/OfflineNotice';
 import PhotoField from '../media/PhotoField';
 import Button from '../ui/Button';
@@ -35,7 +36,8 @@ export default function ListingForm({ product }) {
     onSuccess: handleSaved,
   });
   const { control, formState } = form;
-  const disableGuard = useDiscardGuard(formState.isDirty);
+  const { hasUnfinishedUploads, trackUploads } = useUploadTracker();
+  const disableGuard = useDiscardGuard(formState.isDirty || hasUnfinishedUploads);
   useFormDraft(`listing/${product?.id ?? 'new'}`, form);
   const hasErrors = Object.keys(formState.errors).length > 0;
 
@@ -72,6 +74,7 @@ export default function ListingForm({ product }) {
           control={control}
           name="images"
           purpose="listing"
+          trackUploads={trackUploads}
           maxCount={MAX_LISTING_PHOTOS}
           hint={t('listings.editor.photosHint', { maxCount: MAX_LISTING_PHOTOS })}
         />

@@ -22,6 +22,7 @@ const TILE_SIZE = 80;
 /**
  * Uploads up to `maxCount` photos; the form value is the array of their URLs.
  * `purpose` is 'listing' (the first photo is the cover), 'store' or 'return' (offers the camera).
+ * `trackUploads` comes from the form's `useUploadTracker`.
  */
 export default function PhotoField({
   control,
@@ -31,9 +32,10 @@ export default function PhotoField({
   label,
   hint,
   aspectRatio = 1,
+  trackUploads,
 }) {
   const { t } = useTranslation();
-  const photos = usePhotoField({ control, name, purpose });
+  const photos = usePhotoField({ control, name, purpose, trackUploads });
   const [openUrl, setOpenUrl] = useState(null);
   const fieldLabel = label ?? t('photos.label');
   const hasCover = purpose === 'listing';

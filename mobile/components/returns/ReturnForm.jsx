@@ -18,6 +18,7 @@ import { useActionForm } from '../../hooks/useActionForm';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequestReturn } from '../../hooks/useReturns';
+import { useUploadTracker } from '../../hooks/useUploadTracker';
 import { reportError } from '../../lib/errors';
 import OfflineNotice from '../account/OfflineNotice';
 import PhotoField from '../media/PhotoField';
@@ -77,7 +78,8 @@ export default function ReturnForm({ parcel, header }) {
     },
   });
   const { control } = form;
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const { hasUnfinishedUploads, trackUploads } = useUploadTracker();
+  const disableGuard = useDiscardGuard(form.formState.isDirty || hasUnfinishedUploads);
   useFormDraft(`return/${parcel.id}`, form);
   const [quantities, reason] = useWatch({ control, name: ['lines', 'reason'] });
   const amount = quoteRefund(parcel, getSelectedLines(returnableLines, quantities, reason));
@@ -112,6 +114,7 @@ export default function ReturnForm({ parcel, header }) {
         control={control}
         name="photos"
         purpose="return"
+        trackUploads={trackUploads}
         maxCount={MAX_RETURN_PHOTOS}
         hint={t('returns.form.photoHint', { maxCount: MAX_RETURN_PHOTOS })}
       />

@@ -6,6 +6,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useOwnStore } from '../../hooks/useOwnStore';
 import { useSaveStore, useStoreContact } from '../../hooks/useStoreAdministration';
+import { useUploadTracker } from '../../hooks/useUploadTracker';
 import OfflineNotice from '../account/OfflineNotice';
 import PhotoField from '../media/PhotoField';
 import Button from '../ui/Button';
@@ -42,7 +43,8 @@ function StoreSettingsForm({ store, phone, header }) {
     action: useSaveStore(),
     onSuccess: handleSaved,
   });
-  const disableGuard = useDiscardGuard(form.formState.isDirty);
+  const { hasUnfinishedUploads, trackUploads } = useUploadTracker();
+  const disableGuard = useDiscardGuard(form.formState.isDirty || hasUnfinishedUploads);
 
   function handleSaved() {
     disableGuard();
@@ -64,6 +66,7 @@ function StoreSettingsForm({ store, phone, header }) {
             control={form.control}
             name={name}
             purpose="store"
+            trackUploads={trackUploads}
             maxCount={1}
             aspectRatio={aspectRatio}
             label={t(`storeForm.${name}`)}
