@@ -1,11 +1,31 @@
+import { SIGN_IN_CODE_LIFETIME_MS, SIGN_IN_RESEND_DELAY_MS } from '@fyeka/domain/limits';
+
+import { getServerTime } from '../lib/clock';
+import { addSignOutListener } from './accountStore';
 import { createPersistedStore } from './createPersistedStore';
 
+const INITIAL_STATE = { challenge: null, addPhoneChallenge: null };
+
 /**
- * `challenge` is the sign-in that awaits its code: `{ challengeId, contact, resendAt }`.
- * It is stored because a phone that is low on memory closes the app while the SMS is being read.
+ * The sign-in and the phone number that await their codes, each `{ challengeId, contact, resendAt }`.
+ * They are stored because a phone that is low on memory closes the app while the SMS is being read.
  */
-export const useSignInStore = createPersistedStore('signIn', { challenge: null });
+export const useSignInStore = createPersistedStore('signIn', INITIAL_STATE);
+
+addSignOutListener(() => useSignInStore.setState(INITIAL_STATE));
 
 export function setSignInChallenge(challenge) {
   useSignInStore.setState({ challenge });
+}
+
+export function setAddPhoneChallenge(addPhoneChallenge) {
+  useSignInStore.setState({ addPhoneChallenge });
+}
+
+/** Returns the stored `addPhoneChallenge`, or null once its code has expired. */
+export function findAddPhoneChallenge() {
+  const { addPhoneChallenge } = useSignInStore.getState();
+  if (!addPhoneChallenge) return null;
+  const sentAt = addPhoneChallenge.resendAt - SIGN_IN_RESEND_DELAY_MS;
+  return getServerTime() < sentAt + SIGN_IN_CODE_LIFETIME_MS ? addPhoneChallenge : null;
 }

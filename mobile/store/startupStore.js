@@ -6,6 +6,7 @@ import './chatStore';
 import './checkoutStore';
 import './draftStore';
 import './historyStore';
+import './signInStore';
 
 import { create } from 'zustand';
 

@@ -7,6 +7,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useAddPhone, useRequestCode } from '../../hooks/useAccountActions';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useShopConfig } from '../../hooks/useShopConfig';
+import { findAddPhoneChallenge, setAddPhoneChallenge } from '../../store/signInStore';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Header from '../ui/Header';
@@ -23,16 +24,22 @@ export default function AddPhoneScreen() {
   const { t } = useTranslation();
   const { profile } = useAccount();
   const shopConfig = useShopConfig();
-  const [challenge, setChallenge] = useState(null);
+  const [challenge, setChallenge] = useState(findAddPhoneChallenge);
   const addPhone = useAddPhone();
   const form = useActionForm({
     defaultValues: { contact: '' },
     check: ({ contact }) => findParseProblem('contact', parsePhone(contact)),
     action: useRequestCode(),
-    onSuccess: (newChallenge) => setChallenge(newChallenge),
+    onSuccess: replaceChallenge,
   });
 
+  function replaceChallenge(newChallenge) {
+    setChallenge(newChallenge);
+    setAddPhoneChallenge(newChallenge);
+  }
+
   function handleAdded() {
+    setAddPhoneChallenge(null);
     showToast(t('account.addPhone.added'));
     navigateBack('/profile');
   }
@@ -46,12 +53,12 @@ export default function AddPhoneScreen() {
             challenge={challenge}
             action={addPhone}
             onSuccess={handleAdded}
-            onResent={setChallenge}
+            onResent={replaceChallenge}
           />
           <Button
             variant="link"
             label={t('account.addPhone.changeNumber')}
-            onPress={() => setChallenge(null)}
+            onPress={() => replaceChallenge(null)}
           />
         </Card>
       );
