@@ -25,6 +25,19 @@ const FLASH_PURCHASES = {
   shopper5: { headset: 3, solarRadio: 3, teddyBear: 5 },
 };
 
+/** Delivers an order at a past flash price and voucher, so that promotions have a cost. */
+async function createPastPromotion(demo) {
+  const { operator, shopper4: buyer } = demo.accounts;
+  const { teapot } = demo.products;
+  const order = await demo.runInPast({ days: 4 }, async () => {
+    await demo.createFlashSale(teapot, { operator, ...DAILY_SALES.teapot, limitPerBuyer: 5 });
+    const { code } = await demo.createVoucher({ operator, code: 'JIKONI3000', value: 3000 });
+    const lines = [{ productId: teapot.id, variantId: teapot.variants[0]?.id, qty: 2 }];
+    return demo.createConfirmedOrder(buyer, { lines, voucherCode: code });
+  });
+  await demo.runInPast({ days: 2 }, () => demo.deliverOrder(order));
+}
+
 async function createDeals(demo) {
   const { operator } = demo.accounts;
   const startAt = getStartOfDay(demo.clock.getTime());
@@ -58,6 +71,7 @@ async function placeFlashOrders(demo) {
 }
 
 export async function seedDemoData(demo) {
+  await createPastPromotion(demo);
   await demo.runInPast({ days: 1 }, () => createDeals(demo));
   await demo.runJob('repeatDailyDeals');
   await placeFlashOrders(demo);
