@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useRefreshParcels, useSellerSummary } from '../../hooks/useFulfilment';
 import { useOwnStore } from '../../hooks/useOwnStore';
 import ShipParcelsSheet from '../fulfilment/ShipParcelsSheet';
+import AlertPermissionOffer from '../inbox/AlertPermissionOffer';
 import UnreadButton from '../inbox/UnreadButton';
 import Header from '../ui/Header';
 import ListSkeleton from '../ui/ListSkeleton';
@@ -51,6 +52,7 @@ export default function TodayScreen() {
       <QueryView query={summaryQuery} skeleton={<ListSkeleton rowCount={3} />}>
         {(summary) => (summary.hasListings ? <StoreFigures summary={summary} /> : <FirstSteps />)}
       </QueryView>
+      <AlertPermissionOffer topic="all" />
       <SellerTasks onShip={setParcelsToShip} />
       {parcelsToShip && (
         <ShipParcelsSheet parcels={parcelsToShip} onClose={() => setParcelsToShip(null)} />
