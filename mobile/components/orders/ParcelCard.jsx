@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import ParcelReturns from '../returns/ParcelReturns';
 import ReviewAction from '../reviews/ReviewAction';
+import ReopenedSlashNotice from '../slash/ReopenedSlashNotice';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -21,6 +22,9 @@ export default function ParcelCard({ parcel, index, parcelCount }) {
   const { storeId, storeName, status } = parcel;
   const isDelivered = Boolean(parcel.deliveredAt);
   const cashDue = getCashDue(parcel);
+  const cancelledSlashLines = parcel.lines.filter(
+    ({ slashId }) => slashId && status === 'cancelled',
+  );
   const title =
     parcelCount > 1
       ? t('orders.parcelTitle', { position: index + 1, parcelCount, storeName })
@@ -41,6 +45,9 @@ export default function ParcelCard({ parcel, index, parcelCount }) {
           {isDelivered && <ReviewAction parcel={parcel} line={line} />}
         </Column>
       ))}
+      {cancelledSlashLines.map(({ slashId }) => (
+        <ReopenedSlashNotice key={slashId} campaignId={slashId} />
+      ))}
       {isDelivered && <ParcelReturns parcel={parcel} />}
       {cashDue > 0 && (
         <Notice
@@ -56,6 +63,15 @@ export default function ParcelCard({ parcel, index, parcelCount }) {
         label={t('orders.messageStore')}
         onPress={() => router.push(`/chat/new?storeId=${storeId}`)}
       />
+      {/* The buyer can neither cancel nor return a shipped parcel, but the operator can close it. */}
+      {status === 'shipped' && (
+        <Button
+          variant="link"
+          icon="help-circle-outline"
+          label={t('orders.notArrived')}
+          onPress={() => router.push('/help')}
+        />
+      )}
     </Card>
   );
 }
