@@ -33,7 +33,9 @@ export default function SellerReturnCard({ returnRequest }) {
       }
     >
       <Row wrap justify="space-between">
-        <Text variant="bodyStrong">{formatCode(orderNumber)}</Text>
+        <Text variant="bodyStrong">
+          {t('returns.seller.cardTitle', { number: formatCode(orderNumber) })}
+        </Text>
         <ReturnStatusPill status={status} />
       </Row>
       <Text numberOfLines={1}>{joinDetails(lines.map(formatLineTitle))}</Text>
