@@ -30,10 +30,12 @@ export function useActionForm({
   }
 
   function showProblems(problems) {
-    // Reversed, so that the first problem is the one that stays visible and gets the focus.
+    const firstField = problems.map(getErrorField).find(Boolean);
+    // Reversed, so that the first problem is the one that stays visible.
     for (const problem of [...problems].reverse()) {
       const field = getErrorField(problem);
-      if (field) form.setError(field, { message: getErrorMessage(problem) }, { shouldFocus: true });
+      const shouldFocus = field === firstField;
+      if (field) form.setError(field, { message: getErrorMessage(problem) }, { shouldFocus });
       else reportError(problem);
     }
   }

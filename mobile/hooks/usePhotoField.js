@@ -94,6 +94,7 @@ export function usePhotoField({ control, name, purpose, trackUploads }) {
   }
 
   return {
+    fieldRef: field.ref,
     urls: field.value,
     errorMessage: fieldState.error?.message,
     uploads,

@@ -32,8 +32,8 @@ test('the operator limits a sale above a tier, schedules it and stops it', async
   await expect(page.getByText('TSh 50,000')).toBeVisible();
   await page.getByRole('switch', { name: 'All day' }).click();
   await page.getByLabel('First day').fill(saleDate);
-  await page.getByLabel('Start time').fill('10:00');
-  await page.getByLabel('End time').fill('14:00');
+  await page.getByLabel('Start time').selectOption('10:00');
+  await page.getByLabel('End time').selectOption('14:00');
   await page.getByRole('button', { name: 'Save flash sale' }).click();
 
   await expect(page.getByText('TSh 4,500 · 9 per buyer')).toBeVisible();

@@ -35,7 +35,7 @@ export default function PhotoField({
   trackUploads,
 }) {
   const { t } = useTranslation();
-  const photos = usePhotoField({ control, name, purpose, trackUploads });
+  const { fieldRef, ...photos } = usePhotoField({ control, name, purpose, trackUploads });
   const [openUrl, setOpenUrl] = useState(null);
   const fieldLabel = label ?? t('photos.label');
   const hasCover = purpose === 'listing';
@@ -58,7 +58,7 @@ export default function PhotoField({
   }
 
   return (
-    <Field label={fieldLabel} hint={hint} error={photos.errorMessage}>
+    <Field ref={fieldRef} label={fieldLabel} hint={hint} error={photos.errorMessage}>
       <Column gap="sm" role="group" aria-label={fieldLabel}>
         {photos.urls.length > 0 && (
           <Row wrap>

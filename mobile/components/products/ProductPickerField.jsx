@@ -18,7 +18,10 @@ export default function ProductPickerField({
   onChange,
 }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
   const [pickedCard, setPickedCard] = useState(null);
   const isPicked = pickedCard !== null && pickedCard.id === field.value;
@@ -33,7 +36,7 @@ export default function ProductPickerField({
   }
 
   return (
-    <Field label={fieldLabel} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={fieldLabel} hint={hint} error={fieldState.error?.message}>
       <PickerButton
         label={fieldLabel}
         text={isPicked ? pickedCard.title : product?.title}

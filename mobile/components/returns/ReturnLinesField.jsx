@@ -14,10 +14,14 @@ import Text from '../ui/Text';
 /** The form value maps line ids to quantities. With `isLocked`, every unit of `lines` is selected. */
 export default function ReturnLinesField({ control, name, lines, isLocked }) {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
 
   return (
     <Field
+      ref={ref}
       label={t('returns.form.items')}
       hint={isLocked && t('returns.form.wholeParcel')}
       error={fieldState.error?.message}

@@ -27,7 +27,10 @@ export default function ReviewSheet({ parcelId, line, onClose }) {
       showToast(t('reviews.form.done'));
     },
   });
-  const { field, fieldState } = useController({ control: form.control, name: 'stars' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control: form.control, name: 'stars' });
 
   return (
     <Sheet
@@ -41,7 +44,7 @@ export default function ReviewSheet({ parcelId, line, onClose }) {
     >
       <OfflineNotice />
       <LineItem line={line} />
-      <Field label={t('reviews.form.stars')} error={fieldState.error?.message}>
+      <Field ref={ref} label={t('reviews.form.stars')} error={fieldState.error?.message}>
         <Stars value={field.value} onChange={field.onChange} />
       </Field>
       <TextField

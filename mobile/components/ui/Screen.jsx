@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, MAX_WIDTHS, SPACE } from '../../constants/theme';
 import Container from './Container';
+import ContentScrollView from './ContentScrollView';
 import { ContentWidthContext } from './ContentWidthContext';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -17,7 +18,6 @@ export default function Screen({
   onRefresh,
   width = 'content',
   background = 'page',
-  scrollRef,
   children,
 }) {
   const insets = useSafeAreaInsets();
@@ -52,15 +52,9 @@ export default function Screen({
       >
         {header}
         {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.grow}
-          >
+          <ContentScrollView refreshControl={refreshControl} contentContainerStyle={styles.grow}>
             {body}
-          </ScrollView>
+          </ContentScrollView>
         ) : (
           body
         )}

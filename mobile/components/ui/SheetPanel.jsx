@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet } from 'react-native';
+import { Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, DURATIONS, MAX_WIDTHS, RADIUS, SPACE } from '../../constants/theme';
 import { USE_NATIVE_DRIVER } from './animation';
 import Column from './Column';
+import ContentScrollView from './ContentScrollView';
 import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
@@ -57,13 +58,7 @@ export default function SheetPanel({
         </Column>
       ) : null}
       {scroll ? (
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
+        <ContentScrollView contentContainerStyle={styles.content}>{children}</ContentScrollView>
       ) : (
         <Column flex>{children}</Column>
       )}

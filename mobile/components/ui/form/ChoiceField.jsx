@@ -5,7 +5,10 @@ import Field from './Field';
 
 /** `options` is an array of `{ value, label, icon? }`. With `multiple`, the value is an array. */
 export default function ChoiceField({ control, name, rules, label, hint, options, multiple }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name, rules });
   const selectedValues = multiple ? (field.value ?? []) : [field.value];
 
   function selectValue(value) {
@@ -16,7 +19,7 @@ export default function ChoiceField({ control, name, rules, label, hint, options
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <ChipRow wrap role={multiple ? 'group' : 'radiogroup'} aria-label={label}>
         {options.map((option) => (
           <Chip

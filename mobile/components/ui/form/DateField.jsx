@@ -13,9 +13,12 @@ export default function DateField({
   mode = 'date',
   ...props
 }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name, rules });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} flex={flex}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message} flex={flex}>
       <DateTimeInput
         mode={mode}
         label={label}

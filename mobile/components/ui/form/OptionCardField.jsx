@@ -6,9 +6,12 @@ import OptionCard from '../OptionCard';
 
 /** A radio group of cards. `options` is an array of `{ value, icon, title, subtitle }`. */
 export default function OptionCardField({ control, name, rules, label, hint, options }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name, rules });
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message}>
       <Column gap="sm" role="radiogroup" aria-label={label}>
         {options.map(({ value, ...option }) => (
           <OptionCard

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { SPACE } from '../../../constants/theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -27,7 +28,7 @@ export default function PickerButton({
       label={text ? `${label}: ${text}` : label}
       disabled={disabled}
       onPress={handlePress}
-      style={getFrameStyle({ isInvalid, disabled })}
+      style={[getFrameStyle({ isInvalid, disabled }), styles.button]}
     >
       <Text flex variant="large" color={text ? 'text' : 'secondary'} numberOfLines={2}>
         {text || placeholder || t('ui.select.placeholder')}
@@ -36,3 +37,7 @@ export default function PickerButton({
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { paddingVertical: SPACE.sm },
+});

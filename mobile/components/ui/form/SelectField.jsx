@@ -18,7 +18,10 @@ export default function SelectField({
   disabled,
   onChange,
 }) {
-  const { field, fieldState } = useController({ control, name, rules });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === field.value);
 
@@ -28,7 +31,7 @@ export default function SelectField({
   }
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error?.message} flex={flex}>
+    <Field ref={ref} label={label} hint={hint} error={fieldState.error?.message} flex={flex}>
       <PickerButton
         label={label}
         text={selectedOption?.label ?? (allowCustom ? field.value : '')}
