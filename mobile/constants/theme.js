@@ -41,6 +41,14 @@ export const PASTELS = {
   green: '#E1F5EE',
 };
 
+export const CATEGORY_PASTELS = {
+  electronics: PASTELS.blue,
+  fashion: PASTELS.violet,
+  'health-beauty': PASTELS.pink,
+  'kitchen-dining': PASTELS.amber,
+  baby: PASTELS.green,
+};
+
 export const GRADIENTS = {
   brand: [COLORS.brandDark, '#5B4BD5'],
   slash: [TONES.slash.ink, '#CC440D'],

@@ -8,8 +8,8 @@ import Screen from '../ui/Screen';
 import Text from '../ui/Text';
 import LanguageToggle from './LanguageToggle';
 
-/** The frame of the sign-in screens: the logo above one card. */
-export default function AuthScreen({ tagline, title, message, fallbackHref, children }) {
+/** The frame of the sign-in screens: the logo above one card, and `footer` below it. */
+export default function AuthScreen({ tagline, title, message, fallbackHref, footer, children }) {
   const hero = (
     <Hero overlap>
       <Row justify="space-between">
@@ -38,6 +38,7 @@ export default function AuthScreen({ tagline, title, message, fallbackHref, chil
           {children}
         </Column>
       </Card>
+      {footer}
     </Screen>
   );
 }

@@ -28,11 +28,11 @@ export default function SignInScreen() {
       tagline={t('account.tagline')}
       title={t('account.signIn.title')}
       message={t('account.signIn.message')}
+      footer={shopConfig.data && <LegalLinks settings={shopConfig.data.settings} />}
     >
       <QueryView query={shopConfig}>
         {({ signInMethods }) => <SignInForm signInMethods={signInMethods} />}
       </QueryView>
-      {shopConfig.data && <LegalLinks settings={shopConfig.data.settings} />}
     </AuthScreen>
   );
 }

@@ -9,6 +9,7 @@ import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Countdown from '../ui/Countdown';
+import FittedText from '../ui/FittedText';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -43,9 +44,9 @@ export default function TopDealCard({ sale }) {
             <Text variant="large" numberOfLines={2}>
               {sale.title}
             </Text>
-            <Text variant="title" color="slash">
+            <FittedText variant="title" color="slash">
               {formatMoney(sale.salePrice)}
-            </Text>
+            </FittedText>
             <Row wrap>
               <Text color="secondary" strikethrough>
                 {formatMoney(sale.regularPrice)}

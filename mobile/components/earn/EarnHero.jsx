@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Column from '../ui/Column';
+import FittedText from '../ui/FittedText';
 import Header from '../ui/Header';
 import Hero from '../ui/Hero';
 import HeroStats from '../ui/HeroStats';
@@ -34,9 +35,9 @@ export default function EarnHero({ balance, pendingAmount }) {
       />
       <Column accessible>
         <Text color="inverse">{t('payouts.balance.available')}</Text>
-        <Text variant="display" color="inverse">
+        <FittedText variant="display" color="inverse">
           {formatLoadedAmount(balance?.available)}
-        </Text>
+        </FittedText>
       </Column>
       <HeroStats
         items={[

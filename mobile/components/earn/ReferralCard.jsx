@@ -34,8 +34,8 @@ export default function ReferralCard({ referralCode, referralCount }) {
       </Row>
       <Row>
         <Column flex>
-          <Text variant="caption" color="secondary" numberOfLines={1} ellipsizeMode="middle">
-            {link}
+          <Text variant="caption" color="secondary">
+            {t('earn.link')}
           </Text>
           {referralCount > 0 && (
             <Text variant="captionStrong" color="success">

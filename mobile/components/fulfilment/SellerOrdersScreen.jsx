@@ -53,30 +53,35 @@ export default function SellerOrdersScreen() {
   const canSelect = status === 'confirmed' && !isSearching && parcels.length > 1;
 
   const header = (
-    <Header
-      large
-      title={t(selection.isActive ? 'fulfilment.queue.confirmed' : 'tabs.orders')}
-      actions={
-        (canSelect || selection.isActive) && (
-          <Button
-            variant="secondary"
-            size="small"
-            label={t(selection.isActive ? 'common.done' : 'fulfilment.select.start')}
-            onPress={selection.isActive ? selection.stop : selection.start}
+    <>
+      <Header
+        large
+        title={t(selection.isActive ? 'fulfilment.queue.confirmed' : 'tabs.orders')}
+        actions={
+          (canSelect || selection.isActive) && (
+            <Button
+              variant="secondary"
+              size="small"
+              label={t(selection.isActive ? 'common.done' : 'fulfilment.select.start')}
+              onPress={selection.isActive ? selection.stop : selection.start}
+            />
+          )
+        }
+      >
+        {!selection.isActive && (
+          <SearchField
+            value={inputText}
+            onChangeText={setInputText}
+            placeholder={t('fulfilment.search')}
+            autoCapitalize="characters"
+            maxLength={MAX_REFERENCE_LENGTH}
           />
-        )
-      }
-    >
-      {!selection.isActive && (
-        <SearchField
-          value={inputText}
-          onChangeText={setInputText}
-          placeholder={t('fulfilment.search')}
-          autoCapitalize="characters"
-          maxLength={MAX_REFERENCE_LENGTH}
-        />
+        )}
+      </Header>
+      {!isSearching && !selection.isActive && (
+        <QueueTabs value={status} onChange={(value) => router.setParams({ queue: value })} />
       )}
-    </Header>
+    </>
   );
   const footer = selection.isActive && (
     <SelectionBar
@@ -90,9 +95,6 @@ export default function SellerOrdersScreen() {
 
   return (
     <Screen scroll={false} header={header} footer={footer}>
-      {!isSearching && !selection.isActive && (
-        <QueueTabs value={status} onChange={(value) => router.setParams({ queue: value })} />
-      )}
       <PagedList
         key={isSearching ? 'search' : status}
         query={query}

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { PASTELS, SPACE } from '../../constants/theme';
+import { SPACE } from '../../constants/theme';
 import Picture from '../ui/Picture';
 import ScrollRow from '../ui/ScrollRow';
 import Text from '../ui/Text';
@@ -12,7 +12,6 @@ import Touchable from '../ui/Touchable';
 
 const TILE_WIDTH = 68;
 const PICTURE_SIZE = 58;
-const PASTEL_NAMES = Object.keys(PASTELS);
 
 /** Shows the top-level categories, those of `rankedIds` first. */
 export default function CategoryTiles({ categories, rankedIds }) {
@@ -20,22 +19,21 @@ export default function CategoryTiles({ categories, rankedIds }) {
   const width = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
   const tiles = categories
     .filter(({ parentId }) => parentId === null)
-    .map((category, index) => ({
+    .map((category) => ({
       id: category.id,
       name: getCategoryName(category, i18n.language),
-      pastel: PASTEL_NAMES[index % PASTEL_NAMES.length],
     }));
 
   return (
     <ScrollRow gap="xs" role="group" aria-label={t('home.categories')}>
-      {sortByRanking(tiles, rankedIds).map(({ id, name, pastel }) => (
+      {sortByRanking(tiles, rankedIds).map(({ id, name }) => (
         <Touchable
           key={id}
           label={name}
           onPress={() => router.push(`/category/${id}`)}
           style={[styles.tile, { width }]}
         >
-          <Picture fallback={id} seed={pastel} size={PICTURE_SIZE} radius="card" />
+          <Picture fallback={id} size={PICTURE_SIZE} radius="card" />
           <Text variant="captionStrong" align="center" numberOfLines={2}>
             {name}
           </Text>

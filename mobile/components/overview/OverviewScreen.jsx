@@ -43,6 +43,7 @@ export default function OverviewScreen() {
       onRefresh={() => Promise.all([query.refetch(), refreshQueueLengths()])}
     >
       <OfflineNotice />
+      <AuditCard />
       <QueryView query={query} skeleton={<ListSkeleton rowCount={5} />}>
         {({ days }) => <PeriodFigures days={days} />}
       </QueryView>
@@ -54,7 +55,6 @@ export default function OverviewScreen() {
         <SplitPanel>
           <SectionHeader title={t('overview.books')} />
           {query.data && <BalancesCard balances={query.data.balances} />}
-          <AuditCard />
         </SplitPanel>
       </Row>
     </Screen>

@@ -14,6 +14,7 @@ export default function PaymentActions({ state, order, payment, retryForm }) {
   const isAwaitingPayment = order.status === 'placed';
   const canOpenProvider =
     Boolean(payment.redirectUrl) && (state === 'pending' || state === 'stillPending');
+  const unpaidVariant = canOpenProvider || retryForm ? 'link' : 'secondary';
 
   return (
     <>
@@ -35,7 +36,7 @@ export default function PaymentActions({ state, order, payment, retryForm }) {
         />
       )}
       <Button
-        variant={isAwaitingPayment ? 'link' : 'primary'}
+        variant={isAwaitingPayment ? unpaidVariant : 'primary'}
         label={t('payment.viewOrder')}
         onPress={() => router.dismissTo(`/orders/${order.id}`)}
       />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Column from '../ui/Column';
 import Divider from '../ui/Divider';
+import FittedText from '../ui/FittedText';
 import Text from '../ui/Text';
 import ValueRow from '../ui/ValueRow';
 
@@ -14,13 +15,17 @@ export default function BalanceFigures({ balance }) {
     <>
       <Column accessible>
         <Text color="secondary">{t('payouts.balance.available')}</Text>
-        <Text variant="display" color={balance.available < 0 ? 'danger' : 'text'}>
+        <FittedText variant="display" color={balance.available < 0 ? 'danger' : 'text'}>
           {formatMoney(balance.available)}
-        </Text>
+        </FittedText>
       </Column>
       <Divider />
       {fields.filter(Boolean).map((field) => (
-        <ValueRow key={field} label={t(`payouts.balance.${field}`)} value={formatMoney(balance[field])} />
+        <ValueRow
+          key={field}
+          label={t(`payouts.balance.${field}`)}
+          value={formatMoney(balance[field])}
+        />
       ))}
     </>
   );

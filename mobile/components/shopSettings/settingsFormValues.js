@@ -1,3 +1,5 @@
+import { formatPhone } from '@fyeka/domain/phone';
+
 const EMPTY_BANK_ACCOUNT = { bankName: '', accountName: '', accountNumber: '' };
 const OPTIONAL_TEXT_NAMES = ['supportPhone', 'supportEmail', 'termsUrl', 'privacyUrl'];
 
@@ -5,10 +7,15 @@ function mapOptionalTexts(getValue) {
   return Object.fromEntries(OPTIONAL_TEXT_NAMES.map((name) => [name, getValue(name)]));
 }
 
+function formatOptionalText(settings, name) {
+  const value = settings[name];
+  return value && name === 'supportPhone' ? formatPhone(value) : value;
+}
+
 export function toFormValues(settings) {
   return {
     ...settings,
-    ...mapOptionalTexts((name) => settings[name] ?? ''),
+    ...mapOptionalTexts((name) => formatOptionalText(settings, name) ?? ''),
     hasBankAccount: settings.bankAccount !== null,
     bankAccount: settings.bankAccount ?? EMPTY_BANK_ACCOUNT,
   };
@@ -21,6 +28,11 @@ export function getSettingChanges(settings, { hasBankAccount, ...values }) {
     ...mapOptionalTexts((name) => values[name].trim() || null),
     bankAccount: hasBankAccount ? values.bankAccount : null,
   };
-  const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(settings[name]);
+  const shownSettings = {
+    ...settings,
+    ...mapOptionalTexts((name) => formatOptionalText(settings, name)),
+  };
+  const isChanged = ([name, value]) =>
+    JSON.stringify(value) !== JSON.stringify(shownSettings[name]);
   return Object.fromEntries(Object.entries(editedSettings).filter(isChanged));
 }

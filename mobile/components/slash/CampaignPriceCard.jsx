@@ -28,7 +28,7 @@ export default function CampaignPriceCard({ campaign, isSetAside }) {
                 {variantName}
               </Text>
             ) : null}
-            <CountingPrice variant="display" price={currentPrice} />
+            <CountingPrice isFitted variant="display" price={currentPrice} />
             <Text variant="caption" color="secondary">
               {amount > 0 ? t('slash.cutSoFar', { amount }) : t('slash.noCuts')}
             </Text>

@@ -15,9 +15,6 @@ const VARIANTS = {
 };
 const DISABLED = { backgroundColor: COLORS.border, color: 'secondary' };
 
-// A no-break space keeps an amount on the same line as its currency.
-const bindNumbers = (text) => String(text).replace(/ (?=\d)/g, '\u00A0');
-
 /** When `onPress` returns a promise, the button is busy and ignores presses until it settles. */
 export default function Button({
   label,
@@ -56,7 +53,7 @@ export default function Button({
       <Row justify="center" style={isBusy && styles.hidden}>
         {icon ? <Icon name={icon} size={isLarge ? 'md' : 'sm'} color={color} /> : null}
         <Text variant={isLarge ? 'largeStrong' : 'bodyStrong'} color={color} align="center">
-          {bindNumbers(label)}
+          {label}
         </Text>
       </Row>
       {isBusy && (

@@ -38,8 +38,8 @@ export default function Header({
             variant={large ? 'title' : 'heading'}
             color={onHero ? 'inverse' : 'text'}
             align={align}
-            numberOfLines={2}
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            numberOfLines={subtitle && !large ? 1 : 2}
           >
             {title}
           </Text>
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   titleRow: { padding: SPACE.sm },
-  large: { paddingLeft: SPACE.lg },
+  large: { paddingHorizontal: SPACE.lg },
   reversed: { flexDirection: 'column-reverse' },
   side: { minWidth: SIZES.touch, minHeight: SIZES.touch },
   accessory: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },

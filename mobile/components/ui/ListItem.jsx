@@ -34,7 +34,7 @@ export default function ListItem({
         ) : (
           leading
         )}
-        <Column flex>
+        <Column flex style={styles.text}>
           <Text
             variant="bodyStrong"
             color={isDestructive ? 'danger' : 'text'}
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.field,
   },
+  text: { paddingVertical: SPACE.xxs },
   value: { maxWidth: '45%' },
 });

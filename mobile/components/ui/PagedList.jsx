@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLORS, RADIUS, SPACE } from '../../constants/theme';
 import { ContentWidthContext } from './ContentWidthContext';
+import Divider from './Divider';
 import GridSkeleton from './GridSkeleton';
 import ListSkeleton from './ListSkeleton';
 import PagedListFooter from './PagedListFooter';
@@ -45,14 +46,15 @@ export default function PagedList({
   }
 
   function renderCell(info) {
-    const style = grouped
-      ? [
-          styles.groupedRow,
-          info.index === 0 && styles.firstRow,
-          info.index === items.length - 1 && styles.lastRow,
-        ]
-      : styles.cell;
-    return <View style={style}>{renderItem(info)}</View>;
+    if (!grouped) return <View style={styles.cell}>{renderItem(info)}</View>;
+    const isFirst = info.index === 0;
+    const isLast = info.index === items.length - 1;
+    return (
+      <View style={[styles.groupedRow, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+        {renderItem(info)}
+        {!isLast && <Divider />}
+      </View>
+    );
   }
 
   return (
@@ -98,18 +100,19 @@ const styles = StyleSheet.create({
   section: { gap: GUTTER, paddingHorizontal: GUTTER / 2, paddingBottom: GUTTER },
   groupedRow: {
     marginHorizontal: GUTTER / 2,
+    gap: SPACE.xs,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xs,
+    paddingTop: SPACE.xs,
     backgroundColor: COLORS.surface,
   },
   firstRow: {
-    paddingTop: SPACE.md,
+    paddingTop: SPACE.sm,
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
   },
   lastRow: {
     marginBottom: GUTTER,
-    paddingBottom: SPACE.md,
+    paddingBottom: SPACE.sm,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },

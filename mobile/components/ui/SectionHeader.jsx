@@ -11,7 +11,7 @@ export default function SectionHeader({ title, actionLabel, onAction, children }
   const label = actionLabel ?? t('common.seeAll');
   return (
     <Row style={onAction ? styles.withAction : styles.withoutAction}>
-      <Row flex wrap>
+      <Row flex wrap style={onAction && styles.title}>
         <Text variant="heading">{title}</Text>
         {children}
       </Row>
@@ -25,5 +25,6 @@ export default function SectionHeader({ title, actionLabel, onAction, children }
 const styles = StyleSheet.create({
   // Offsets the link's 44-point target, so that both forms have the same spacing.
   withAction: { marginTop: -SPACE.xs, marginBottom: -SPACE.sm },
+  title: { rowGap: SPACE.xs, paddingVertical: SPACE.sm },
   withoutAction: { marginTop: SPACE.xs },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import Card from './Card';
+import FittedText from './FittedText';
 import Text from './Text';
 
 /** Belongs in a `<Row wrap gap="md" align="stretch">`. */
@@ -9,9 +10,9 @@ export default function StatCard({ label, value, hint, color, onPress }) {
       <Text variant="caption" color="secondary">
         {label}
       </Text>
-      <Text variant="figure" color={color}>
+      <FittedText variant="figure" color={color}>
         {value}
-      </Text>
+      </FittedText>
       {hint ? (
         <Text variant="caption" color="secondary">
           {hint}
@@ -22,5 +23,5 @@ export default function StatCard({ label, value, hint, color, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 150 },
+  card: { flexGrow: 1, flexBasis: 136 },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, SIZES, SPACE } from '../../constants/theme';
+import Container from './Container';
 import Pill from './Pill';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -25,43 +26,44 @@ export default function Tabs({ options, value, onChange }) {
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      role="tablist"
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.content}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            onLayout={(event) => saveOffset(option.value, event.nativeEvent.layout.x)}
-            style={[styles.tab, isSelected && styles.selected]}
-          >
-            <Text variant="bodyStrong" color={isSelected ? 'brand' : 'secondary'}>
-              {option.label}
-            </Text>
-            {option.count ? (
-              <Pill label={option.count} tone={isSelected ? 'brand' : 'neutral'} />
-            ) : null}
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <View style={styles.bar}>
+      <Container>
+        <ScrollView
+          ref={scrollRef}
+          role="tablist"
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <Touchable
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => onChange(option.value)}
+                onLayout={(event) => saveOffset(option.value, event.nativeEvent.layout.x)}
+                style={[styles.tab, isSelected && styles.selected]}
+              >
+                <Text variant="bodyStrong" color={isSelected ? 'brand' : 'secondary'}>
+                  {option.label}
+                </Text>
+                {option.count ? (
+                  <Pill label={option.count} tone={isSelected ? 'brand' : 'neutral'} />
+                ) : null}
+              </Touchable>
+            );
+          })}
+        </ScrollView>
+      </Container>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
-    flexGrow: 0,
-    flexShrink: 0,
     borderBottomWidth: 1,
     borderBottomColor: COLORS.border,
     backgroundColor: COLORS.surface,

@@ -1,7 +1,19 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { COLORS, TONES, TYPE } from '../../constants/theme';
 
 const ROLES = { title: 'heading', heading: 'heading' };
+const LONE_AMOUNT_PATTERN = /^\S?TSh [\d,]+$/;
+
+/**
+ * Keeps each amount in a sentence on one line with a no-break space. Doing so at display time leaves
+ * shared, exported and SMS text with a plain space. A lone amount only wraps when it can't fit, and
+ * then must break after the currency instead of between digits.
+ */
+function bindCurrency(child) {
+  if (typeof child !== 'string' || LONE_AMOUNT_PATTERN.test(child)) return child;
+  return child.replace(/TSh (?=\d)/g, 'TSh\u00A0');
+}
 
 /** `color` is a key of COLORS. `tone` is a key of TONES, for text on that tone's tint. */
 export default function Text({
@@ -12,6 +24,7 @@ export default function Text({
   flex,
   strikethrough,
   style,
+  children,
   ...props
 }) {
   return (
@@ -26,7 +39,9 @@ export default function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {Array.isArray(children) ? Children.map(children, bindCurrency) : bindCurrency(children)}
+    </NativeText>
   );
 }
 
