@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 200;
+const DEFAULT_POLL_INTERVAL_MS = 200;
 const REQUIRED_STABLE_POLLS = 4;
 const TIMEOUT_MS = 15_000;
 
@@ -19,13 +19,13 @@ function countLoadedElements() {
  * Waits until `page` has loaded and stopped changing, and returns false on timeout. Firestore's
  * listeners keep a request open, so the network is never idle.
  */
-export async function waitForStableScreen(page) {
+export async function waitForStableScreen(page, pollIntervalMs = DEFAULT_POLL_INTERVAL_MS) {
   const deadline = Date.now() + TIMEOUT_MS;
   let previousCount = null;
   let stablePolls = 0;
   while (stablePolls < REQUIRED_STABLE_POLLS) {
     if (Date.now() > deadline) return false;
-    await sleep(POLL_INTERVAL_MS);
+    await sleep(pollIntervalMs);
     const count = await page.evaluate(countLoadedElements);
     stablePolls = count !== null && count === previousCount ? stablePolls + 1 : 0;
     previousCount = count;
