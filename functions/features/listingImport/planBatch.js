@@ -6,7 +6,7 @@ import { generateId } from '../../core/ids.js';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
 import { getProductDefaults } from '../listings/productRecord.js';
 import { findSaleConflict } from '../listings/saleConflict.js';
-import { createKeyLookup, matchEntry } from './matchEntries.js';
+import { matchEntry } from './matchEntries.js';
 import { mergeListing } from './mergeListing.js';
 import { hasStockDifference, mergeStock } from './mergeStock.js';
 import { getCellExcerpt } from './parseCell.js';
