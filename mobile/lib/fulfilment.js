@@ -1,3 +1,4 @@
+import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
 import { normalizeCode } from '@fyeka/domain/text';
 
 import { countDocuments } from './firestore';
@@ -12,9 +13,6 @@ export const PARCEL_QUEUES = [
   'returned',
   'cancelled',
 ];
-
-// Firestore bills a count of up to 1,000 documents as one read.
-export const MAX_QUEUE_COUNT = 1000;
 
 const OLDEST_FIRST_QUEUES = ['confirmed', 'shipped'];
 
@@ -40,12 +38,8 @@ export function describeParcelSearch(uid, searchText) {
   };
 }
 
-export function formatQueueCount(count) {
-  return count < MAX_QUEUE_COUNT ? String(count) : `${MAX_QUEUE_COUNT - 1}+`;
-}
-
 export const countParcels = (uid, status) =>
-  countDocuments(describeParcelQueue(uid, status, MAX_QUEUE_COUNT));
+  countDocuments(describeParcelQueue(uid, status, MAX_COUNTED_DOCUMENTS));
 export const getSellerSummary = () => callServer('getSellerSummary');
 export const shipParcels = (input) => callServer('shipParcels', input);
 export const markDelivered = (input) => callServer('markDelivered', input);

@@ -1,6 +1,7 @@
+import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
+
 import { getServerTime } from './clock';
 import { countDocuments, listDocuments } from './firestore';
-import { MAX_QUEUE_COUNT } from './fulfilment';
 
 /**
  * The operator's queues, in display order. Each has the route `/admin/queue/<name>` and the texts
@@ -65,4 +66,4 @@ export function describeQueue(name) {
 
 export const listQueueItems = (name, cursor) => listDocuments(describeQueue(name), cursor);
 export const countQueueItems = (name) =>
-  countDocuments({ ...describeQueue(name), limit: MAX_QUEUE_COUNT });
+  countDocuments({ ...describeQueue(name), limit: MAX_COUNTED_DOCUMENTS });

@@ -1,3 +1,4 @@
+import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
 import { LOW_STOCK_THRESHOLD } from '@fyeka/domain/listing';
 import { getDebtAmount, getPayableAmount } from '@fyeka/domain/payouts';
 import { DAY_MS, getLocalDate, getStartOfDay } from '@fyeka/domain/time';
@@ -42,7 +43,7 @@ export async function getSellerSummary({ db, caller, now }) {
   const [balance, dailySales, lowStockCount, listingCount] = await Promise.all([
     getDocument(db, `storeBalances/${storeId}`),
     listDailySales(parcelsQuery, now),
-    countMatches(lowStockQuery),
+    countMatches(lowStockQuery.limit(MAX_COUNTED_DOCUMENTS)),
     countMatches(productsQuery.limit(1)),
   ]);
   return {

@@ -1,3 +1,4 @@
+import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
 import { isLowOnStock, LOW_STOCK_THRESHOLD } from '@fyeka/domain/listing';
 import { FieldPath } from 'firebase-admin/firestore';
 import { isOperator } from '../../core/callable.js';
@@ -8,8 +9,6 @@ import { getSearchWords } from './searchKeys.js';
 const PAGE_SIZE = 20;
 const MAX_BATCHES_PER_CALL = 10;
 const MAX_COUNTED_WORDS = 8;
-// Firestore bills one read per 1,000 counted index entries.
-const MAX_COUNTED_MATCHES = 1000;
 
 const ROW_FIELDS = [
   'id',
@@ -55,7 +54,7 @@ async function applyRarestWord(query, words) {
   if (wordQueries.length === 1) return wordQueries[0];
 
   const snapshots = await Promise.all(
-    wordQueries.map((wordQuery) => wordQuery.limit(MAX_COUNTED_MATCHES).count().get()),
+    wordQueries.map((wordQuery) => wordQuery.limit(MAX_COUNTED_DOCUMENTS).count().get()),
   );
   const counts = snapshots.map((snapshot) => snapshot.data().count);
   return wordQueries[counts.indexOf(Math.min(...counts))];

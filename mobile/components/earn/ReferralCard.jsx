@@ -1,3 +1,4 @@
+import { formatCappedCount } from '@fyeka/domain/cappedCount';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -39,7 +40,10 @@ export default function ReferralCard({ referralCode, referralCount }) {
           </Text>
           {referralCount > 0 && (
             <Text variant="captionStrong" color="success">
-              {t('earn.referralCount', { count: referralCount })}
+              {t('earn.referralCount', {
+                count: referralCount,
+                total: formatCappedCount(referralCount),
+              })}
             </Text>
           )}
         </Column>

@@ -1,8 +1,8 @@
+import { formatCappedCount } from '@fyeka/domain/cappedCount';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useQueueLengths } from '../../hooks/useQueues';
-import { formatQueueCount } from '../../lib/fulfilment';
 import { QUEUES } from '../../lib/queues';
 import Card from '../ui/Card';
 import ListItem from '../ui/ListItem';
@@ -31,7 +31,7 @@ export default function QueueList() {
               trailing={
                 <Row>
                   <Pill
-                    label={formatQueueCount(lengths[name])}
+                    label={formatCappedCount(lengths[name])}
                     tone={lengths[name] > 0 ? 'waiting' : 'neutral'}
                   />
                 </Row>

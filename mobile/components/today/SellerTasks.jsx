@@ -1,8 +1,8 @@
+import { formatCappedCount } from '@fyeka/domain/cappedCount';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useParcelCounts, useSellerTasks } from '../../hooks/useFulfilment';
-import { formatQueueCount } from '../../lib/fulfilment';
 import SellerParcelCard from '../fulfilment/SellerParcelCard';
 import SellerReturnCard from '../returns/SellerReturnCard';
 import Button from '../ui/Button';
@@ -52,7 +52,7 @@ export default function SellerTasks({ onShip }) {
     <>
       <SectionHeader
         title={t('today.tasks.title')}
-        actionLabel={t('today.tasks.allParcels', { total: formatQueueCount(parcelCount) })}
+        actionLabel={t('today.tasks.allParcels', { total: formatCappedCount(parcelCount) })}
         onAction={parcelCount > 0 ? openShippingQueue : undefined}
       />
       <QueryView query={tasks} skeleton={<ListSkeleton rowCount={2} />}>

@@ -1,3 +1,4 @@
+import { formatCappedCount } from '@fyeka/domain/cappedCount';
 import { sumBy } from '@fyeka/domain/collections';
 import { formatMoney } from '@fyeka/domain/money';
 import { router } from 'expo-router';
@@ -44,7 +45,10 @@ export default function StoreFigures({ summary }) {
         />
         <StatCard
           label={t('today.lowStock')}
-          value={t('today.listingCount', { count: lowStockCount })}
+          value={t('today.listingCount', {
+            count: lowStockCount,
+            total: formatCappedCount(lowStockCount),
+          })}
           onPress={() => router.navigate('/seller/listings?filter=lowStock')}
         />
       </Row>
