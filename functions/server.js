@@ -5,7 +5,7 @@ import { invokeCallable } from './core/callable.js';
 import { DEFAULT_CONFIG } from './core/config.js';
 import { createContext } from './core/context.js';
 import { createKeyedQueue } from './core/keyedQueue.js';
-import { callables, endpoints, jobs } from './registry.js';
+import { collectHandlers, findHandler } from './featureLoader.js';
 
 /**
  * Creates one server instance, independent of how it is hosted.
@@ -26,23 +26,23 @@ export function createServer({ services, config, app = initializeApp() }) {
 
   /** @param {{ uid?: string, ip?: string }} identity */
   async function call(name, rawInput, identity = {}) {
-    const callable = callables[name];
+    const callable = findHandler('callables', name);
     if (!callable) throw new Error(`No callable is named "${name}".`);
     return (await invokeCallable(dependencies, { name, callable, rawInput, identity })) ?? {};
   }
 
   // An endpoint calls createContext itself if it needs one, which costs a document read.
   function handleRequest(name, request, response) {
-    return endpoints[name].run(dependencies, request, response);
+    return findHandler('endpoints', name).run(dependencies, request, response);
   }
 
   async function runJob(name) {
-    return jobs[name].run(await createContext(dependencies));
+    return findHandler('jobs', name).run(await createContext(dependencies));
   }
 
   async function runJobs() {
     const results = {};
-    for (const name of Object.keys(jobs)) results[name] = await runJob(name);
+    for (const name of Object.keys(collectHandlers('jobs'))) results[name] = await runJob(name);
     return results;
   }
 

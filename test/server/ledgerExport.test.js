@@ -72,11 +72,11 @@ test('a range of 367 days is refused', async () => {
   await assertRefused(exportPage({ toDate }), 'dateRangeTooLong', { maxDays: 366 });
 });
 
-test('a text cell that starts like a formula stays text', () => {
-  const csv = formatCsvRows([['=1+1', '+1', '-1', '@SUM(A1)', '=A1\nB']]);
+test('a text cell that starts like a formula stays text', async () => {
+  const csv = await formatCsvRows([['=1+1', '+1', '-1', '@SUM(A1)', '=A1\nB']]);
   assert.equal(csv, `"'=1+1","'+1","'-1","'@SUM(A1)","'=A1\nB"\r\n`);
 });
 
-test('a negative number stays a number', () => {
-  assert.equal(formatCsvRows([[-5000]]), '-5000\r\n');
+test('a negative number stays a number', async () => {
+  assert.equal(await formatCsvRows([[-5000]]), '-5000\r\n');
 });

@@ -65,7 +65,7 @@ export async function exportLedger({ db }, { cursor, ...dateRange }) {
   const storePaths = storeIds.map((id) => `stores/${id}`);
   const storesById = indexById(await getDocuments(db, storePaths));
 
-  const header = cursor ? '' : BYTE_ORDER_MARK + formatCsvRows([HEADINGS]);
+  const header = cursor ? '' : BYTE_ORDER_MARK + (await formatCsvRows([HEADINGS]));
   const rows = page.items.flatMap((entry) => listLegRows(entry, storesById));
-  return { csv: header + formatCsvRows(rows), cursor: page.cursor };
+  return { csv: header + (await formatCsvRows(rows)), cursor: page.cursor };
 }

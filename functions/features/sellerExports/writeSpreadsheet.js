@@ -24,8 +24,8 @@ async function writeWorkbook(headings, rows) {
   return writeExcelFile(sheetData, { sheet: 'Fyeka', columns, stickyRowsCount: 1 }).toBuffer();
 }
 
-function writeCsv(headings, rows) {
-  return Buffer.from(BYTE_ORDER_MARK + formatCsvRows([headings, ...rows]));
+async function writeCsv(headings, rows) {
+  return Buffer.from(BYTE_ORDER_MARK + (await formatCsvRows([headings, ...rows])));
 }
 
 const FORMATS = {

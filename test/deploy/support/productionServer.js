@@ -5,21 +5,25 @@ import { createProjectId } from '../../support/projectIds.js';
 
 const HOST_PATH = path.join(import.meta.dirname, 'hostFunctions.js');
 
-/** Spawns functions/index.cjs with `settings` and the variables that Firebase sets. */
+/** Returns `settings` and the variables that Firebase sets for functions/index.cjs. */
+export function getEntryEnvironment(projectId, settings) {
+  return {
+    FIRESTORE_EMULATOR_HOST: process.env.FIRESTORE_EMULATOR_HOST,
+    FIREBASE_AUTH_EMULATOR_HOST: process.env.FIREBASE_AUTH_EMULATOR_HOST,
+    METADATA_SERVER_DETECTION: 'none',
+    GCLOUD_PROJECT: projectId,
+    FIREBASE_CONFIG: JSON.stringify({ projectId }),
+    HASH_SECRET: 'test-hash-secret-of-32-characters',
+    ...settings,
+  };
+}
+
 function spawnEntry(t, projectId, settings) {
   const subprocess = execa(process.execPath, [HOST_PATH], {
     ipc: true,
     reject: false,
     extendEnv: false,
-    env: {
-      FIRESTORE_EMULATOR_HOST: process.env.FIRESTORE_EMULATOR_HOST,
-      FIREBASE_AUTH_EMULATOR_HOST: process.env.FIREBASE_AUTH_EMULATOR_HOST,
-      METADATA_SERVER_DETECTION: 'none',
-      GCLOUD_PROJECT: projectId,
-      FIREBASE_CONFIG: JSON.stringify({ projectId }),
-      HASH_SECRET: 'test-hash-secret-of-32-characters',
-      ...settings,
-    },
+    env: getEntryEnvironment(projectId, settings),
   });
   t.after(() => subprocess.kill());
   return subprocess;
