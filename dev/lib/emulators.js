@@ -8,6 +8,7 @@ import { addCleanup } from './command.js';
 import { ROOT_DIRECTORY } from './environment.js';
 import { assertEmulatorPrerequisites } from './prerequisites.js';
 import { assertPortsFree, startServerProcess } from './processes.js';
+import { exportProjectData, importProjectData } from './savedData.js';
 
 const CONFIG_FILE = 'firebase.dev.json';
 const CLIENT_EMULATORS = ['auth', 'firestore', 'functions'];
@@ -17,7 +18,7 @@ const INTERNAL_EMULATORS = ['hub', 'logging', 'eventarc', 'tasks'];
 const SERVER_OUTPUT_PATTERN = /^(>|[⚠⬢]\s+(functions|firestore)|Error)/;
 // A request during a reload starts a second runtime, which works without the inspector's port.
 const IGNORED_OUTPUT_PATTERN =
-  /Callable request verification passed|Starting inspector on|Debugger (listening|ending)|For help, see|requested "node" version/;
+  /Callable request verification passed|Env variable override|Starting inspector on|Debugger (listening|ending)|For help, see|requested "node" version/;
 
 /** Emits each `line` that the Firebase CLI prints once the emulators are ready. */
 export const emulatorOutput = new EventEmitter();
@@ -70,7 +71,6 @@ export async function startEmulators({ basePort, withFunctions, dataDirectory, i
   args.push('--config', await prepareConfigFile(basePort, isLan));
   // Inspect mode runs all functions in one process instead of one process per function.
   if (withFunctions) args.push('--inspect-functions', String(ports.inspector));
-  if (dataDirectory) args.push('--import', dataDirectory, '--export-on-exit');
 
   // The hub's locator file is named after the project, so each set needs its own TMPDIR.
   const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'fyeka-'));
@@ -96,4 +96,9 @@ export async function startEmulators({ basePort, withFunctions, dataDirectory, i
     readyPattern: /All emulators ready/,
     onLine: handleServerOutput,
   });
+
+  if (!dataDirectory) return;
+  await importProjectData(basePort, dataDirectory);
+  // Only after the import, so that an interrupted start cannot overwrite the saved data.
+  addCleanup(() => exportProjectData(basePort, dataDirectory));
 }

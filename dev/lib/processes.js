@@ -27,8 +27,8 @@ export function spawnProcess(file, args, options = {}) {
     localDir: ROOT_DIRECTORY,
     reject: false,
     stdin: 'ignore',
-    // In its own process group it receives one SIGINT, from us. A second one, from the terminal,
-    // would make the Firebase CLI exit without saving its data.
+    // In its own process group it does not receive the terminal's SIGINT, which would stop the
+    // emulators before their data is saved.
     detached: true,
     killSignal: 'SIGINT',
     forceKillAfterDelay: STOP_TIMEOUT_MS,
