@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAlerts } from '../../hooks/useAlerts';
+import { useCanStartBackgroundWork } from '../../hooks/useCanStartBackgroundWork';
 import { useCartSync } from '../../hooks/useCartSync';
 import { useOrderRecovery } from '../../hooks/useOrderRecovery';
 import { useProfileSync } from '../../hooks/useProfileSync';
@@ -12,6 +13,14 @@ function showErrorToast(error) {
   showToast(getErrorMessage(error), { tone: 'danger' });
 }
 
+/** Evaluates the product page's modules after start-up, instead of during the first card tap. */
+function useProductScreenPreload() {
+  const canStartBackgroundWork = useCanStartBackgroundWork();
+  useEffect(() => {
+    if (canStartBackgroundWork) require('../productPage/ProductScreen');
+  }, [canStartBackgroundWork]);
+}
+
 /** Runs the hooks that must stay active on every screen. */
 export default function AppListeners() {
   useEffect(() => subscribeToErrors(showErrorToast), []);
@@ -20,5 +29,6 @@ export default function AppListeners() {
   useOrderRecovery();
   useLinkCopyToast();
   useAlerts();
+  useProductScreenPreload();
   return null;
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_WIDTHS, SPACE } from '../../constants/theme';
@@ -11,6 +11,7 @@ import Sheet from '../ui/Sheet';
 import Touchable from '../ui/Touchable';
 
 const ASPECT_RATIO = 4 / 3;
+const SCROLL_THROTTLE_MS = 16;
 
 /** Paged photos, with `children` floating over their top edge. A tap shows a photo uncropped. */
 export default function ProductGallery({ images, categoryId, children }) {
@@ -24,8 +25,9 @@ export default function ProductGallery({ images, categoryId, children }) {
   const getLabel = (index) => t('product.photo', { position: index + 1, total: pages.length });
 
   // Only the page in view downloads its full-size photo; the thumbnail shows until it arrives.
-  const renderPage = ({ item: image, index }) => (
+  const renderPage = (image, index) => (
     <Touchable
+      key={index}
       label={getLabel(index)}
       disabled={!image}
       style={{ width }}
@@ -46,18 +48,18 @@ export default function ProductGallery({ images, categoryId, children }) {
 
   return (
     <View style={[styles.gallery, { width }]}>
-      <FlatList
+      <ScrollView
         horizontal
         pagingEnabled
         bounces={false}
         showsHorizontalScrollIndicator={false}
-        data={pages}
-        keyExtractor={(_image, index) => String(index)}
-        renderItem={renderPage}
+        scrollEventThrottle={SCROLL_THROTTLE_MS}
         onScroll={({ nativeEvent }) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
-      />
+      >
+        {pages.map(renderPage)}
+      </ScrollView>
       {pages.length > 1 && (
         <Pill tone="neutral" label={`${pageIndex + 1} / ${pages.length}`} style={styles.counter} />
       )}
