@@ -11,11 +11,12 @@ import './signInStore';
 import { create } from 'zustand';
 
 import { watchUid } from '../lib/account';
+import { deleteCachedFiles } from '../lib/cachedFiles';
 import { startConnectionMonitor } from '../lib/connection';
 import { restoreOfflineCache } from '../lib/offlineCache';
 import { queryClient } from '../lib/queryClient';
 import { prefetchShopConfig } from '../lib/shopConfig';
-import { applyUid } from './accountStore';
+import { addSignOutListener, applyUid } from './accountStore';
 import { restorePersistedStores } from './createPersistedStore';
 import { startLanguageTracking } from './languageStore';
 import { startReferralCapture } from './referralStore';
@@ -28,6 +29,8 @@ const MAX_DELAY_COUNT = 4;
  * `canStartBackgroundWork`: the first screen has had the network and the CPU to itself.
  */
 export const useStartupStore = create(() => ({ isRestored: false, canStartBackgroundWork: false }));
+
+addSignOutListener(() => deleteCachedFiles());
 
 /** On a slow connection, the delay repeats while the first screen is still waiting for its data. */
 function scheduleBackgroundWork(delayCount = 1) {

@@ -95,6 +95,15 @@ describe.each(Object.entries(ROUTES_BY_ACCOUNT))('as the %s', (accountName, rows
   }
 });
 
+test("the seller's chart is drawn once it has a width", async () => {
+  await launchApp('seller', '/seller');
+  const [chart] = screen.getAllByRole('img', { name: /TSh/ });
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  await waitForQueries();
+  expect(chart.findAllByType('RNSVGRect').length).toBeGreaterThanOrEqual(7);
+  expect(consoleError.mock.calls).toEqual([]);
+});
+
 describe('a cold start', () => {
   const slashLink = `https://fyeka.test/link/slash/${ids.campaignId}`;
 

@@ -1,0 +1,2 @@
+// A browser downloads shared files and manages its own image cache.
+export async function deleteCachedFiles() {}
