@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+// Firebase Auth leaves the timeout of a failed request running.
+jest.useFakeTimers();
+
 const ID_TOKEN = `header.${btoa(JSON.stringify({ sub: 'asha', iat: 0, exp: 3600 }))}.signature`;
 // One body answers both of Firebase Auth's sign-in requests.
 const AUTH_RESPONSE = {

@@ -13,6 +13,7 @@ jest.mock('../../mobile/lib/alerts', () => ({ dismissAlerts: async () => {} }));
 jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn() } }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.useFakeTimers();
 
 const EXPORT = { fileName: 'orders.csv', mimeType: 'text/csv', text: 'Order,Total' };
 

@@ -2,7 +2,7 @@ import { findMessageProblem } from '@fyeka/domain/chat';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput } from 'react-native';
 
-import { COLORS, RADIUS, SIZES, SPACE, TYPE } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALE, RADIUS, SIZES, SPACE, TYPE } from '../../constants/theme';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../lib/errors';
 import { saveDraft, useChatStore } from '../../store/chatStore';
@@ -37,6 +37,7 @@ export default function Composer({ threadId, onSend }) {
           placeholderTextColor={COLORS.secondary}
           value={draft}
           onChangeText={(text) => saveDraft(threadId, text)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.input}
         />
         <IconButton

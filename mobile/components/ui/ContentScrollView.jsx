@@ -2,12 +2,14 @@ import { useCallback, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import { ScrollIntoViewContext } from './ScrollIntoViewContext';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useReducedMotion } from './useReducedMotion';
 
 /** The vertical scroller of a Screen or Sheet. Props are those of ScrollView. */
 export default function ContentScrollView(props) {
   const scrollRef = useRef(null);
   const isMotionReduced = useReducedMotion();
+  const keyboardProps = useFocusedInputScroll(scrollRef);
 
   const scrollIntoView = useCallback(
     (view) => {
@@ -21,7 +23,13 @@ export default function ContentScrollView(props) {
 
   return (
     <ScrollIntoViewContext value={scrollIntoView}>
-      <ScrollView ref={scrollRef} tabIndex={0} keyboardShouldPersistTaps="handled" {...props} />
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        {...keyboardProps}
+        {...props}
+      />
     </ScrollIntoViewContext>
   );
 }

@@ -65,6 +65,7 @@ export default function Screen({
             </Container>
           ) : null}
         </View>
+        {cover && !header ? <View style={[styles.statusBar, { height: insets.top }]} /> : null}
       </KeyboardAvoidingView>
     </ContentWidthContext>
   );
@@ -74,6 +75,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   padded: { gap: SPACE.md, padding: SPACE.lg },
+  // Keeps the light status bar readable once a Hero in `cover` has scrolled away.
+  statusBar: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: COLORS.brandDark },
   footer: { borderTopWidth: 1, borderTopColor: COLORS.border, backgroundColor: COLORS.surface },
   footerContent: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { COLORS, TONES, TYPE } from '../../constants/theme';
+import { COLORS, MAX_FONT_SCALE, TONES, TYPE } from '../../constants/theme';
 
 const ROLES = { title: 'heading', heading: 'heading' };
 const LONE_AMOUNT_PATTERN = /^\S?TSh [\d,]+$/;
@@ -30,6 +30,7 @@ export default function Text({
   return (
     <NativeText
       role={ROLES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.text,
         TYPE[variant],
