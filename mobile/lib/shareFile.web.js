@@ -10,3 +10,6 @@ export async function shareFile({ fileName, mimeType, text, base64 }) {
   link.click();
   URL.revokeObjectURL(link.href);
 }
+
+/** A download leaves no copy with the app. */
+export function deleteSharedFiles() {}

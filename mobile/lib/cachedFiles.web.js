@@ -1,2 +1,0 @@
-// A browser downloads shared files and manages its own image cache.
-export async function deleteCachedFiles() {}
