@@ -43,5 +43,8 @@ export const signOutUser = () => signOut(getFirebase().auth);
 export const watchUid = (onUid) =>
   onAuthStateChanged(getFirebase().auth, (user) => onUid(user?.uid ?? null));
 
-/** Fetches a new ID token, which carries the account's current role claims. */
-export const refreshToken = async () => getFirebase().auth.currentUser?.getIdToken(true);
+/** Fetches a new ID token, and resolves to the roles in its claims. */
+export async function refreshTokenRoles() {
+  const token = await getFirebase().auth.currentUser?.getIdTokenResult(true);
+  return token?.claims.roles ?? [];
+}

@@ -1,4 +1,4 @@
-import { refreshToken, signInWithToken, verifyCode } from '../lib/account';
+import { refreshTokenRoles, signInWithToken, verifyCode } from '../lib/account';
 import { clearPrivateQueries } from '../lib/offlineCache';
 import { queryClient } from '../lib/queryClient';
 import { createPersistedStore } from './createPersistedStore';
@@ -44,12 +44,15 @@ function getRolesSignature({ roles, claimedRoles }) {
 export async function applyProfile(profile) {
   const storedProfile = useAccountStore.getState().profile;
   latestProfile = profile;
+  let { roles } = profile;
   if (storedProfile && getRolesSignature(storedProfile) !== getRolesSignature(profile)) {
-    await refreshToken();
+    // A new role reaches the profile before the claims, and until then the rules refuse its reads.
+    const tokenRoles = await refreshTokenRoles();
+    roles = roles.filter((role) => tokenRoles.includes(role));
     queryClient.invalidateQueries();
   }
   if (profile === latestProfile && useAccountStore.getState().uid === profile.id) {
-    useAccountStore.setState({ profile, isProfileCurrent: true });
+    useAccountStore.setState({ profile: { ...profile, roles }, isProfileCurrent: true });
   }
 }
 
