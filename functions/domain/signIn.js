@@ -1,5 +1,9 @@
 import { parseContact } from './contact.js';
-import { SIGN_IN_CODE_LENGTH } from './limits.js';
+import {
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_LIFETIME_MS,
+  SIGN_IN_RESEND_DELAY_MS,
+} from './limits.js';
 import { isReferralCode, REFERRAL_CODE_LENGTH } from './profile.js';
 import { normalizeCode } from './text.js';
 import { findParseProblem } from './validation.js';
@@ -21,4 +25,9 @@ export function findSignInProblems({ contact, referralCode }) {
 export function findCodeProblem(code) {
   if (code.length === SIGN_IN_CODE_LENGTH) return null;
   return { reason: 'codeIncomplete', field: 'code', length: SIGN_IN_CODE_LENGTH };
+}
+
+/** Returns when the code of a `requestCode` result expires. */
+export function getCodeExpiry({ resendAt }) {
+  return resendAt - SIGN_IN_RESEND_DELAY_MS + SIGN_IN_CODE_LIFETIME_MS;
 }

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_LIFETIME_MS, SIGN_IN_RESEND_DELAY_MS } from '@fyeka/domain/limits';
+import { getCodeExpiry } from '@fyeka/domain/signIn';
 
 import { getServerTime } from '../lib/clock';
 import { addSignOutListener } from './accountStore';
@@ -26,6 +26,5 @@ export function setAddPhoneChallenge(addPhoneChallenge) {
 export function findAddPhoneChallenge() {
   const { addPhoneChallenge } = useSignInStore.getState();
   if (!addPhoneChallenge) return null;
-  const sentAt = addPhoneChallenge.resendAt - SIGN_IN_RESEND_DELAY_MS;
-  return getServerTime() < sentAt + SIGN_IN_CODE_LIFETIME_MS ? addPhoneChallenge : null;
+  return getServerTime() < getCodeExpiry(addPhoneChallenge) ? addPhoneChallenge : null;
 }
