@@ -41,3 +41,8 @@ export function useHome() {
     subscribed: useIsFocused(),
   });
 }
+
+/** The vouchers of the last Home response, if there was one. It sends no request. */
+export function useCachedVouchers() {
+  return useServerQuery(HOME_KEY, loadHome, { persist: 'public', enabled: false }).data?.vouchers;
+}

@@ -4,7 +4,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import DealsScreen from '../../mobile/components/deals/DealsScreen';
 import FlashSaleStrip from '../../mobile/components/deals/FlashSaleStrip';
 import VoucherBanners from '../../mobile/components/deals/VoucherBanners';
+import ProductVouchers from '../../mobile/components/productPage/ProductVouchers';
 import { listDeals } from '../../mobile/lib/deals';
+import { queryClient } from '../../mobile/lib/queryClient';
 import { primeShopConfig } from '../../mobile/lib/shopConfig';
 import { useCartStore } from '../../mobile/store/cartStore';
 import { renderWithProviders } from './support/render';
@@ -73,6 +75,12 @@ test('Use puts the voucher code in the cart', () => {
   renderWithProviders(<VoucherBanners vouchers={[VOUCHER]} />);
   fireEvent.press(screen.getByRole('button', { name: 'Use' }));
   expect(useCartStore.getState().voucherCode).toBe('LEO5000');
+});
+
+test("a product page offers Home's vouchers", () => {
+  queryClient.setQueryData(['products', 'home'], { vouchers: [VOUCHER] });
+  renderWithProviders(<ProductVouchers />);
+  expect(screen.getByText(/TSh 5,000/)).toBeOnTheScreen();
 });
 
 describe('"Show more" on the Deals tab', () => {

@@ -10,7 +10,7 @@ import { formatDealEnd, formatMinSpend, formatVoucherValue } from './dealText';
 
 const MAX_SUMMARY_COUNT = 2;
 
-function VoucherBanner({ voucher, showDetails }) {
+function VoucherBanner({ voucher, showDetails, opensCart }) {
   const { t } = useTranslation();
   const router = useRouter();
   const { applyVoucherCode } = useCartActions();
@@ -19,7 +19,7 @@ function VoucherBanner({ voucher, showDetails }) {
 
   function applyVoucher() {
     applyVoucherCode(voucher.code);
-    if (hasCartLines) router.navigate('/cart');
+    if (opensCart && hasCartLines) router.navigate('/cart');
     else showToast(t('deals.voucher.saved', { code: voucher.code }));
   }
 
@@ -37,11 +37,14 @@ function VoucherBanner({ voucher, showDetails }) {
   );
 }
 
-/** `showAll` lists every live voucher, with its code and end; otherwise only the first few. */
-export default function VoucherBanners({ vouchers, showAll }) {
+/**
+ * `showAll` lists every live voucher, with its code and end; otherwise only the first few.
+ * With `opensCart`, using one opens the cart if it has lines.
+ */
+export default function VoucherBanners({ vouchers, showAll, opensCart = true }) {
   const { liveDeals } = useDealsByStatus(vouchers);
   const visibleVouchers = showAll ? liveDeals : liveDeals.slice(0, MAX_SUMMARY_COUNT);
   return visibleVouchers.map((voucher) => (
-    <VoucherBanner key={voucher.id} voucher={voucher} showDetails={showAll} />
+    <VoucherBanner key={voucher.id} voucher={voucher} showDetails={showAll} opensCart={opensCart} />
   ));
 }

@@ -10,6 +10,7 @@ import FlashSaleBanner from './FlashSaleBanner';
 import ProductHeading from './ProductHeading';
 import ProductPrice from './ProductPrice';
 import ProductReviews from './ProductReviews';
+import ProductVouchers from './ProductVouchers';
 import QuantityPicker from './QuantityPicker';
 import SellerInfo from './SellerInfo';
 import TierCards from './TierCards';
@@ -40,6 +41,7 @@ export default function ProductDetails({ page, selection }) {
       />
       {!isSoldOut && <QuantityPicker product={product} selection={selection} />}
       <SlashOfferCard product={product} rule={slashRule} variantId={slashVariantId} />
+      {!isSoldOut && <ProductVouchers />}
       <SellerInfo store={store} />
       {product.description ? (
         <>
