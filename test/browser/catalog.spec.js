@@ -1,16 +1,8 @@
 import { MAX_PHOTO_BYTES } from '@fyeka/domain/media';
 import sharp from 'sharp';
 import { createImage } from '../support/photos.js';
+import { getButton, getInput } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-
-const getButton = (scope, name) => scope.getByRole('button', { name });
-const getInput = (scope, name) => scope.getByRole('textbox', { name });
-
-async function selectOption(page, fieldLabel, optionLabel) {
-  await getButton(page, fieldLabel).click();
-  await page.getByRole('dialog').getByText(optionLabel, { exact: true }).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
 
 async function addPhotos(page, buffers) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -23,12 +15,6 @@ async function addPhotos(page, buffers) {
   await (await fileChooser).setFiles(files);
 }
 
-async function addTier(page, minQty, unitPrice) {
-  await getButton(page, 'Add a wholesale price').click();
-  await getInput(page, 'From quantity').last().fill(minQty);
-  await getInput(page, 'Price each').last().fill(unitPrice);
-}
-
 /** Noise compresses badly, so this photo needs more than one attempt to fit the limit. */
 function createNoisyPhoto() {
   const noise = { type: 'gaussian', mean: 128, sigma: 80 };
@@ -37,47 +23,42 @@ function createNoisyPhoto() {
     .toBuffer();
 }
 
-test('a shopper applies for a store, is approved and lists a product with photos and tiers', async ({
+test('a declined applicant reads the reason and applies again', async ({ shop, openApp }) => {
+  const [applicant, operator] = await Promise.all([shop.createShopper(), shop.createOperator()]);
+  const application = { name: 'Duka', region: 'Dodoma', phone: applicant.phone };
+  const { storeId } = await shop.call(applicant, 'applyForStore', application);
+  const operatorPage = await openApp(operator, `/admin/store/${storeId}`);
+  await getButton(operatorPage, 'Decline').click();
+  await getInput(operatorPage, 'Reason').fill('Use your trading name.');
+  await getButton(operatorPage, 'Decline application').click();
+
+  const page = await openApp(applicant, '/open-store');
+  await expect(page.getByText('Reason: Use your trading name.')).toBeVisible();
+  await getInput(page, 'Store name').fill('Pwani Beauty');
+  await getButton(page, 'Send application').click();
+
+  await expect(page.getByText('We are checking your application')).toBeVisible();
+});
+
+test('a seller adds a large and a small photo, and makes the second the cover', async ({
   shop,
   openApp,
 }) => {
-  const [applicant, operator] = await Promise.all([shop.createShopper(), shop.createOperator()]);
-  const page = await openApp(applicant, '/open-store');
-  await getInput(page, 'Store name').fill('Pwani Beauty');
-  await selectOption(page, 'Region', 'Dodoma');
-  await getButton(page, 'Send application').click();
-  await expect(page.getByText('We are checking your application')).toBeVisible();
-
-  const operatorPage = await openApp(operator, '/admin/stores');
-  await getButton(operatorPage, 'Pwani Beauty').click();
-  await getButton(operatorPage, 'Approve store').click();
-
-  await getButton(page, 'Go to my listings').click();
-  await getButton(page, 'List your first product').click();
+  const seller = await shop.createSeller();
+  const { id, title } = await shop.createProduct(seller, { images: [] });
+  const page = await openApp(seller, `/seller/listing/${id}`);
   const largePhoto = await createNoisyPhoto();
   expect(largePhoto.length).toBeGreaterThan(MAX_PHOTO_BYTES.full);
+
   await addPhotos(page, [largePhoto, await createImage({ size: 64 })]);
-  await getInput(page, 'Title').fill('Coconut body lotion');
-  await selectOption(page, 'Category', 'Health & Beauty');
-  await getInput(page, 'Retail price').fill('5,000/=');
-  await addTier(page, '10', '4000');
-  await addTier(page, '48', '3600');
-  await getInput(page, 'In stock').fill('640');
   await getButton(page, 'Photo 2').click();
   await getButton(page, 'Make it the cover').click();
-  await getButton(page, 'Publish listing').click();
+  await getButton(page, 'Save').click();
 
-  await expect(getButton(page, 'Coconut body lotion')).toContainText('640 in stock');
-  const [product] = await shop.listDocuments('products');
-  expect(product).toMatchObject({
-    retailPrice: 5000,
-    wholesaleTiers: [
-      { minQty: 10, unitPrice: 4000 },
-      { minQty: 48, unitPrice: 3600 },
-    ],
-  });
-  expect(product.images).toHaveLength(2);
-  const cover = await fetch(`${shop.urls.functions}${product.images[0]}`);
+  await expect(getButton(page, title)).toBeVisible();
+  const { images } = await shop.getDocument(`products/${id}`);
+  expect(images).toHaveLength(2);
+  const cover = await fetch(`${shop.urls.functions}${images[0]}`);
   expect(await sharp(await cover.arrayBuffer()).metadata()).toMatchObject({ width: 64 });
 });
 

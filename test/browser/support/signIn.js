@@ -10,7 +10,7 @@ export async function signIn(page, shop, contact) {
 /** Creates an account from the sign-in screen. */
 export async function signUp(page, shop, { contact, name }) {
   await signIn(page, shop, contact);
-  const nameField = page.getByLabel('Your name');
+  const nameField = page.getByRole('textbox', { name: 'Your name' });
   await nameField.fill(name);
   await page.getByRole('button', { name: 'Continue' }).click();
   await nameField.waitFor({ state: 'hidden' });
