@@ -1,6 +1,9 @@
+import { getUniqueValues, indexById } from '@fyeka/domain/collections';
+import { AggregateField } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import { createBatchedReader } from './batchedReader.js';
+import { createRefusal } from './refusal.js';
 
 const JOB_PAGE_SIZE = 100;
 
@@ -30,8 +33,31 @@ export async function getDocument(db, path) {
   return readSnapshot(await db.doc(path).get());
 }
 
+/** Reads `path`, refusing with `notFound` if it is missing or `isAccessible` rejects it. */
+export async function getRequiredDocument(db, path, isAccessible = () => true) {
+  const document = await getDocument(db, path);
+  if (!document || !isAccessible(document)) throw createRefusal('notFound');
+  return document;
+}
+
+/** Returns an object from id to document, without the missing ones. `ids` may repeat or be null. */
+export async function getDocumentsById(db, collection, ids) {
+  const paths = getUniqueValues(ids).map((id) => `${collection}/${id}`);
+  return indexById(await getDocuments(db, paths));
+}
+
 export async function listDocuments(query) {
   return (await query.get()).docs.map(readSnapshot);
+}
+
+export async function countDocuments(query) {
+  return (await query.count().get()).data().count;
+}
+
+// One field per query: an aggregation over several skips the documents that lack any of them.
+export async function sumField(query, field) {
+  const snapshot = await query.aggregate({ sum: AggregateField.sum(field) }).get();
+  return snapshot.data().sum;
 }
 
 /**

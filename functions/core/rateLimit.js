@@ -1,6 +1,7 @@
 import { getMinutesUntil, getStartOfDay } from '@fyeka/domain/time';
 import { computeKeyedHash } from './ids.js';
 import { createRefusal } from './refusal.js';
+import { runTransaction } from './transaction.js';
 
 /**
  * @typedef {object} RateLimit
@@ -45,7 +46,21 @@ export async function consumeRateLimit(transaction, rateLimit) {
   await countRateLimitUse(transaction, rateLimit);
 }
 
-/** Gives back a use of `rateLimit` that this request consumed. */
+/** Like `consumeRateLimit`, in a transaction of its own. */
+export function commitRateLimitUse(context, rateLimit) {
+  return runTransaction(context, (transaction) => consumeRateLimit(transaction, rateLimit), {
+    queueKeys: [rateLimit.key],
+  });
+}
+
+/** Counts only a wrong guess. Past the limit a correct one is refused too, or guessing could continue. */
+export function checkGuessLimit(transaction, rateLimit, { isCorrect }) {
+  return isCorrect
+    ? checkRateLimit(transaction, rateLimit)
+    : consumeRateLimit(transaction, rateLimit);
+}
+
+/** Releases a use of `rateLimit` that this request consumed. */
 export function releaseRateLimit(transaction, rateLimit) {
   transaction.increment(getWindow(transaction.context, rateLimit).path, { useCount: -1 });
 }

@@ -1,7 +1,8 @@
 import { sumBy } from './collections.js';
-import { MAX_NOTE_LENGTH, MAX_REFERENCE_LENGTH } from './limits.js';
+import { MAX_REFERENCE_LENGTH } from './limits.js';
 import { getKeptAmount } from './lineAmounts.js';
-import { findTextProblem } from './validation.js';
+import { AWAITING_DELIVERY_STATUSES } from './orderStatus.js';
+import { findNoteProblem, findTextProblem } from './validation.js';
 
 export function findShipmentProblem({ carrier = '', waybill = '' }) {
   const rules = { maxLength: MAX_REFERENCE_LENGTH, isRequired: false };
@@ -13,12 +14,12 @@ export function findCancellationProblems({ reason, restock, note }) {
   return [
     !reason && { reason: 'cancelReasonRequired', field: 'reason' },
     restock === null && { reason: 'restockAnswerRequired', field: 'restock' },
-    findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired: reason === 'other' }),
+    findNoteProblem(note, { isRequired: reason === 'other' }),
   ].filter(Boolean);
 }
 
 export function isAwaitingDelivery({ status }) {
-  return status === 'confirmed' || status === 'shipped';
+  return AWAITING_DELIVERY_STATUSES.includes(status);
 }
 
 /** Returns the cash that the buyer has yet to pay on delivery of `parcel`. */
@@ -26,9 +27,14 @@ export function getCashDue(parcel) {
   return parcel.isCash && isAwaitingDelivery(parcel) ? parcel.total : 0;
 }
 
+/** Returns the seller's own price for the goods and delivery of a parcel, before any return. */
+export function getSellerAmount({ lines }) {
+  return sumBy(lines, (line) => line.sellerAmount);
+}
+
 /** Returns what the seller earns from `parcel`, after returns and the platform's fee. */
 export function getParcelEarnings({ lines, deliveryFee }) {
-  const sellerAmount = sumBy(lines, (line) => line.sellerAmount);
+  const sellerAmount = getSellerAmount({ lines });
   const keptAmount = sumBy(lines, (line) => getKeptAmount(line, 'sellerAmount'));
   const platformFee = sumBy(lines, (line) => getKeptAmount(line, 'platformFee'));
   return {

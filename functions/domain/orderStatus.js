@@ -10,7 +10,8 @@ const PARCEL_TRANSITIONS = {
 
 const STATUS_PRECEDENCE = ['placed', 'confirmed', 'shipped', 'delivered', 'returned', 'cancelled'];
 
-export const UNDELIVERED_STATUSES = ['placed', 'confirmed', 'shipped'];
+export const AWAITING_DELIVERY_STATUSES = ['confirmed', 'shipped'];
+export const UNDELIVERED_STATUSES = ['placed', ...AWAITING_DELIVERY_STATUSES];
 
 export function canTransitionParcel(parcel, nextStatus) {
   return PARCEL_TRANSITIONS[parcel.status].includes(nextStatus);

@@ -1,9 +1,8 @@
-import { MAX_NOTE_LENGTH } from './limits.js';
 import { MAX_AMOUNT } from './money.js';
 import { parsePhone } from './phone.js';
 import { findReceiptProblem } from './settlement.js';
 import { getNetBalance } from './store.js';
-import { findParseProblem, findRangeProblem, findTextProblem } from './validation.js';
+import { findNoteProblem, findParseProblem, findRangeProblem } from './validation.js';
 
 export const MIN_PAYOUT_AMOUNT = 10_000;
 /** The roles that have a balance. An account with both has two separate balances. */
@@ -39,7 +38,7 @@ export function findPayoutNumberProblem({ mobileNumber }) {
 
 /** A failed payout requires a `note`, which the requester reads. */
 export function findPayoutFailureProblem({ note }) {
-  return findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH });
+  return findNoteProblem(note);
 }
 
 export function findRepaymentProblems({ amount, receipt }) {

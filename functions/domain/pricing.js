@@ -42,6 +42,13 @@ export function getUnitPrice({ product, qty, productQty, sale, flashAllowance })
   return { unitPrice: sale.salePrice, priceSource: 'flash' };
 }
 
+/** Prices the smallest order of `product`. `sale` is its live flash sale, or null. */
+export function getStartingPrice(product, sale, flashPurchasedQty = 0) {
+  const qty = getMinimumQty(product);
+  const flashAllowance = sale ? getFlashAllowance(sale, flashPurchasedQty) : 0;
+  return getUnitPrice({ product, qty, productQty: qty, sale, flashAllowance });
+}
+
 /** Returns the times at which a flash sale of `product` starts or ends. */
 export function getFlashBoundaries(product) {
   return product.flashWindows.flatMap(({ startAt, endAt }) => [startAt, endAt]);

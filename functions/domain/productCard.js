@@ -1,10 +1,4 @@
-import {
-  findNextTier,
-  getFlashAllowance,
-  getListPrice,
-  getMinimumQty,
-  getUnitPrice,
-} from './pricing.js';
+import { findNextTier, getListPrice, getMinimumQty, getStartingPrice } from './pricing.js';
 import { getAvailableStock } from './stock.js';
 
 /**
@@ -23,13 +17,6 @@ import { getAvailableStock } from './stock.js';
  * @property {number} [ratingCount]
  * @property {true} [isSoldOut]
  */
-
-/** Prices the smallest quantity of `product`. `sale` is its live flash sale, or null. */
-export function getStartingPrice(product, sale) {
-  const qty = getMinimumQty(product);
-  const flashAllowance = sale ? getFlashAllowance(sale, 0) : 0;
-  return getUnitPrice({ product, qty, productQty: qty, sale, flashAllowance });
-}
 
 export function roundRating(ratingAvg) {
   return Math.round(ratingAvg * 10) / 10;

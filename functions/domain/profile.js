@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from './limits.js';
+import { hasCodeFormat } from './text.js';
 import { findTextProblem } from './validation.js';
 
 export const REFERRAL_CODE_LENGTH = 6;
@@ -18,5 +19,5 @@ export function findNameProblem(name) {
 
 /** Tests the format of a normalized `code`, not whether an earner owns it. */
 export function isReferralCode(code) {
-  return code.length === REFERRAL_CODE_LENGTH && /^[A-Z0-9]+$/.test(code);
+  return hasCodeFormat(code, REFERRAL_CODE_LENGTH);
 }

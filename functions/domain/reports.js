@@ -1,5 +1,4 @@
-import { MAX_NOTE_LENGTH } from './limits.js';
-import { findTextProblem } from './validation.js';
+import { findNoteProblem } from './validation.js';
 
 export const MAX_REPORTS_PER_DAY = 20;
 
@@ -20,7 +19,7 @@ export function findReportProblem({ kind, reason, note }) {
     return { reason: 'reportReasonRequired', field: 'reason' };
   }
   const isRequired = reason === 'other';
-  return findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired });
+  return findNoteProblem(note, { isRequired });
 }
 
 export function findReportDecisionProblem(report, { decision, note }) {
@@ -28,5 +27,5 @@ export function findReportDecisionProblem(report, { decision, note }) {
     return { reason: 'reportDecisionRequired', field: 'decision' };
   }
   const isRequired = decision !== 'dismiss';
-  return findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired });
+  return findNoteProblem(note, { isRequired });
 }

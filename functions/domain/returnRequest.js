@@ -1,8 +1,7 @@
 import { sumBy } from './collections.js';
-import { MAX_NOTE_LENGTH } from './limits.js';
 import { getReturnAmount } from './lineAmounts.js';
 import { parsePhone } from './phone.js';
-import { findParseProblem, findTextProblem } from './validation.js';
+import { findNoteProblem, findParseProblem } from './validation.js';
 
 export const RETURN_REASONS = [
   'damaged',
@@ -67,7 +66,7 @@ export function findReturnRequestProblems(parcel, { lines, reason, note, mobileN
   return [
     findLinesProblem(parcel, lines),
     !reason && { reason: 'returnReasonRequired', field: 'reason' },
-    findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired: reason === 'other' }),
+    findNoteProblem(note, { isRequired: reason === 'other' }),
     parcel.isCash && findParseProblem('mobileNumber', parsePhone(mobileNumber)),
   ].filter(Boolean);
 }

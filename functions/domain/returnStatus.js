@@ -1,6 +1,5 @@
-import { MAX_NOTE_LENGTH } from './limits.js';
 import { DAY_MS } from './time.js';
-import { findTextProblem } from './validation.js';
+import { findNoteProblem } from './validation.js';
 
 export const SELLER_RESPONSE_DAYS = 3;
 export const APPEAL_PERIOD_DAYS = 3;
@@ -61,9 +60,9 @@ export function getDisputeCause({ status, reason }) {
 export function findDecisionProblem({ decision, note }) {
   if (!decision) return { reason: 'decisionRequired', field: 'decision' };
   const isRequired = decision === 'reject';
-  return findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired });
+  return findNoteProblem(note, { isRequired });
 }
 
 export function findAppealProblem({ note }) {
-  return findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH });
+  return findNoteProblem(note);
 }

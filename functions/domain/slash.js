@@ -1,4 +1,4 @@
-import { normalizeCode } from './text.js';
+import { hasCodeFormat, normalizeCode } from './text.js';
 import { getMinutesUntil, HOUR_MS, MINUTE_MS } from './time.js';
 
 export const SLASH_DURATION_MS = 48 * HOUR_MS;
@@ -18,7 +18,7 @@ export function getNextCutAmount(campaign) {
 }
 
 /** Returns the status at `now`; the stored status stays 'active' until the expiry job runs. */
-export function getCampaignStatus(campaign, now) {
+function getCampaignStatus(campaign, now) {
   return campaign.status === 'active' && now >= campaign.expiresAt ? 'expired' : campaign.status;
 }
 
@@ -69,7 +69,7 @@ export function findCutProblem({ campaign, helper, hasCut, settings, now }) {
 
 /** Tests the format of a normalized `code`, not whether a campaign has it. */
 export function isSlashCode(code) {
-  return code.length === SLASH_CODE_LENGTH && /^[A-Z0-9]+$/.test(code);
+  return hasCodeFormat(code, SLASH_CODE_LENGTH);
 }
 
 export function findSlashCodeProblem({ code }) {

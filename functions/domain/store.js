@@ -1,7 +1,7 @@
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits.js';
+import { MAX_NAME_LENGTH } from './limits.js';
 import { parsePhone } from './phone.js';
 import { REGIONS } from './regions.js';
-import { findParseProblem, findTextProblem } from './validation.js';
+import { findNoteProblem, findParseProblem, findTextProblem } from './validation.js';
 
 export function findStoreNameProblem(name) {
   return findTextProblem('name', name, { maxLength: MAX_NAME_LENGTH });
@@ -16,7 +16,7 @@ export function findStoreProblems({ name, region, phone }) {
 }
 
 export function findDeclineNoteProblem({ note }) {
-  return findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired: false });
+  return findNoteProblem(note, { isRequired: false });
 }
 
 /** Tests whether `store` has never been approved. */

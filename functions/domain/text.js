@@ -19,6 +19,11 @@ export function normalizeCode(text) {
   return truncateQueryKey(code.toUpperCase());
 }
 
+/** Tests whether a normalized `code` is `length` capitals and digits. */
+export function hasCodeFormat(code, length) {
+  return code.length === length && /^[A-Z0-9]+$/.test(code);
+}
+
 /** Splits an 8-character `code` in two for reading aloud: '7KQ4M2XD' becomes '7KQ4-M2XD'. */
 export function formatCode(code) {
   return `${code.slice(0, 4)}-${code.slice(4)}`;

@@ -1,3 +1,4 @@
+import { MAX_NOTE_LENGTH } from './limits.js';
 import { sanitizeInput } from './text.js';
 
 // A problem is `{ reason, field, ...values }`. Each check returns one, or null.
@@ -5,6 +6,10 @@ import { sanitizeInput } from './text.js';
 export function findTextProblem(field, text, { maxLength, isRequired = true }) {
   if (isRequired && sanitizeInput(text) === '') return { reason: 'required', field };
   return text.trim().length > maxLength ? { reason: 'tooLong', field, maxLength } : null;
+}
+
+export function findNoteProblem(note, { isRequired = true } = {}) {
+  return findTextProblem('note', note, { maxLength: MAX_NOTE_LENGTH, isRequired });
 }
 
 export function findRangeProblem(field, value, { min, max }) {

@@ -2,10 +2,9 @@ import { sumBy } from '@fyeka/domain/collections';
 import { MAX_LINE_QTY } from '@fyeka/domain/limits';
 import {
   findLiveFlashWindow,
-  getFlashAllowance,
   getFlashBoundaries,
   getMinimumQty,
-  getUnitPrice,
+  getStartingPrice,
   listPriceRanges,
 } from '@fyeka/domain/pricing';
 import { quoteCart } from '@fyeka/domain/quote';
@@ -27,20 +26,14 @@ function listOptions(product, chosenQuantities) {
   });
 }
 
-function getStartingPrice({ product, flashSales, flashPurchasedQty }, now) {
-  const qty = getMinimumQty(product);
-  const sale = flashSales[findLiveFlashWindow(product, now)?.id] ?? null;
-  const flashAllowance = sale ? getFlashAllowance(sale, flashPurchasedQty[sale.id]) : 0;
-  return getUnitPrice({ product, qty, productQty: qty, sale, flashAllowance });
-}
-
 /** The quantities chosen on a product `page`, priced as the cart will price them; null without one. */
 export function useProductSelection(page) {
   const [chosenQuantities, setChosenQuantities] = useState(new Map());
   const now = useServerTime(page ? getFlashBoundaries(page.product) : []);
   if (!page) return null;
 
-  const { product } = page;
+  const { product, flashSales, flashPurchasedQty } = page;
+  const saleId = findLiveFlashWindow(product, now)?.id;
   const options = listOptions(product, chosenQuantities);
   const lines = options
     .filter(({ qty }) => qty > 0)
@@ -57,7 +50,8 @@ export function useProductSelection(page) {
     lines,
     quote,
     totalQty,
-    price: quote.lines[0] ?? getStartingPrice(page, now),
+    price:
+      quote.lines[0] ?? getStartingPrice(product, flashSales[saleId], flashPurchasedQty[saleId]),
     basePrice,
     saving: basePrice * totalQty - quote.subtotal,
     isSoldOut: getAvailableStock(product) < getMinimumQty(product),

@@ -12,8 +12,9 @@ import { listMatches, readProjectFile, readSource } from './support/sourceFiles.
 
 // A path segment before an id in a template literal, or the argument of `collection`.
 const COLLECTION_PATTERNS = [/(?:`|\}\/)([a-z]\w+)(?=\/\$\{)/g, /\.collection(?:Group)?\('(\w+)'/g];
-// The field of a `where` or `orderBy` call, or of a filter or ordering array.
+// The field of a `where` or `orderBy` call, a `sortField` option, or a filter or ordering array.
 const QUERIED_FIELD_PATTERNS = [
+  /sortField(?::| =) '(\w+)'/g,
   /\.(?:where|orderBy)\(['`](\w+)/g,
   /\['(\w+)[\w.]*', '(?:[=<>!]=?|in|array-contains|asc|desc)'/g,
 ];

@@ -14,7 +14,7 @@ import {
   where,
 } from 'firebase/firestore';
 
-export const RULES = readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8');
+const RULES = readFileSync(new URL('../../firestore.rules', import.meta.url), 'utf8');
 const PAGE_SIZE = 20;
 
 /** Returns a Firestore client per account of `fixture`. Its token keeps the roles that it has now. */

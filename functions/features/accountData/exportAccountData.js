@@ -1,8 +1,7 @@
 import { HOUR_MS } from '@fyeka/domain/time';
 import { FieldPath } from 'firebase-admin/firestore';
 import { readSnapshot } from '../../core/documents.js';
-import { consumeRateLimit } from '../../core/rateLimit.js';
-import { runTransaction } from '../../core/transaction.js';
+import { commitRateLimitUse } from '../../core/rateLimit.js';
 
 const PAGE_SIZE = 200;
 const MAX_EXPORTS_PER_HOUR = 5;
@@ -82,8 +81,7 @@ export async function exportAccountData(context, { after }) {
   if (after) return { pages: [await readSectionPage(context, after.section, after.cursor)] };
 
   const key = `accountExports:${context.caller.id}`;
-  const rateLimit = { key, limit: MAX_EXPORTS_PER_HOUR, windowMs: HOUR_MS };
-  await runTransaction(context, (transaction) => consumeRateLimit(transaction, rateLimit));
+  await commitRateLimitUse(context, { key, limit: MAX_EXPORTS_PER_HOUR, windowMs: HOUR_MS });
   const readFirstPage = (name) => readSectionPage(context, name);
   return { pages: await Promise.all(Object.keys(EXPORT_SECTIONS).map(readFirstPage)) };
 }

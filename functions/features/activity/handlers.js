@@ -1,8 +1,5 @@
-import { z } from 'zod';
-import { createdAtCursorSchema } from '../../core/createdAtPaging.js';
 import { listActivity } from './listActivity.js';
-
-const listActivitySchema = z.strictObject({ cursor: createdAtCursorSchema });
+import { listActivitySchema } from './schemas.js';
 
 export const callables = {
   listActivity: { roles: ['admin'], schema: listActivitySchema, run: listActivity },

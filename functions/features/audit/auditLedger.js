@@ -1,4 +1,5 @@
 import { sumBy } from '@fyeka/domain/collections';
+import { AWAITING_DELIVERY_STATUSES } from '@fyeka/domain/orderStatus';
 import { BALANCE_FIELDS } from '../ledger/postLedgerEntry.js';
 import { Reconciliation } from './Reconciliation.js';
 
@@ -26,7 +27,7 @@ async function addOpenAmounts(clearing, { db, scanDocuments }) {
   const scanByStatus = (collection, statuses) =>
     scanDocuments(db.collection(collection).where('status', 'in', statuses));
 
-  for await (const parcel of scanByStatus('parcels', ['confirmed', 'shipped'])) {
+  for await (const parcel of scanByStatus('parcels', AWAITING_DELIVERY_STATUSES)) {
     const prepaidAmount = parcel.isCash ? 0 : parcel.total;
     clearing.addExpected(`orders/${parcel.orderId}`, CLEARING_FIELD, prepaidAmount);
   }

@@ -2,7 +2,7 @@ import { createRefusal } from '../../core/refusal.js';
 import { getContactPath } from '../accounts/profiles.js';
 import { redeemCode } from './redeemCode.js';
 
-/** Adds the phone number that a one-time code was sent to to the caller's e-mail account. */
+/** Adds the phone number that a one-time code verifies to the caller's e-mail account. */
 export function addPhone(context, input) {
   return redeemCode(context, input, async (transaction, contact) => {
     if (contact.kind !== 'phone') throw createRefusal('phoneInvalid');

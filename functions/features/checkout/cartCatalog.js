@@ -5,7 +5,7 @@ import { getDocuments } from '../../core/documents.js';
 import { getFlashPurchasePath } from '../stock/orderStock.js';
 
 /** Reads several lists of paths in one round trip, and returns a list of documents for each. */
-async function getGroups(getAll, pathGroups) {
+async function readPathGroups(getAll, pathGroups) {
   const documents = await getAll(pathGroups.flat());
   return pathGroups.map((paths) => documents.splice(0, paths.length));
 }
@@ -20,21 +20,17 @@ function getPaths(collection, ids) {
  * @returns {Promise<import('@fyeka/domain/cartLines').CartCatalog>}
  */
 export async function loadCartCatalog({ caller, now, settings }, getAll, lines) {
-  const [productDocuments, campaigns] = await getGroups(getAll, [
-    getPaths(
-      'products',
-      lines.map((line) => line.productId),
-    ),
-    getPaths(
-      'slashCampaigns',
-      lines.map((line) => line.slashId),
-    ),
+  const productIds = lines.map((line) => line.productId);
+  const campaignIds = lines.map((line) => line.slashId);
+  const [productDocuments, campaigns] = await readPathGroups(getAll, [
+    getPaths('products', productIds),
+    getPaths('slashCampaigns', campaignIds),
   ]);
   const products = productDocuments.filter(Boolean);
   const storeIds = products.map((product) => product.storeId);
   const saleIds = getUniqueValues(products.map((product) => findLiveFlashWindow(product, now)?.id));
 
-  const [stores, balances, flashSales, flashPurchases] = await getGroups(getAll, [
+  const [stores, balances, flashSales, flashPurchases] = await readPathGroups(getAll, [
     getPaths('stores', storeIds),
     getPaths('storeBalances', storeIds),
     getPaths('flashSales', saleIds),

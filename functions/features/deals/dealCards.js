@@ -1,7 +1,7 @@
 import { findSaleProductProblem, getRegularPrice } from '@fyeka/domain/flashSales';
 import { getMinimumQty } from '@fyeka/domain/pricing';
 import { getAvailableStock } from '@fyeka/domain/stock';
-import { getDocumentsById } from './dealQueries.js';
+import { getDocumentsById } from '../../core/documents.js';
 
 function getQtyLeft(sale, product) {
   return Math.min(sale.qtyLimit - sale.qtySold, getAvailableStock(product));

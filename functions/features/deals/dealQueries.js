@@ -1,5 +1,4 @@
-import { getUniqueValues, indexById } from '@fyeka/domain/collections';
-import { getDocuments, listDocuments } from '../../core/documents.js';
+import { listDocuments } from '../../core/documents.js';
 import { createRefusal } from '../../core/refusal.js';
 
 const STATUS_FILTERS = {
@@ -25,9 +24,4 @@ export async function readPage(db, { collection, query, cursor, pageSize }) {
   const documents = await listDocuments(pageQuery);
   const items = documents.slice(0, pageSize);
   return { items, cursor: documents.length > pageSize ? items.at(-1).id : null };
-}
-
-export async function getDocumentsById(db, collection, ids) {
-  const paths = getUniqueValues(ids).map((id) => `${collection}/${id}`);
-  return indexById(await getDocuments(db, paths));
 }

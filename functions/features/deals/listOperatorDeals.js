@@ -1,5 +1,6 @@
+import { getDocumentsById } from '../../core/documents.js';
 import { summarizeProduct } from './dealCards.js';
-import { getDocumentsById, queryDeals, readPage } from './dealQueries.js';
+import { queryDeals, readPage } from './dealQueries.js';
 
 const PAGE_SIZE = 20;
 

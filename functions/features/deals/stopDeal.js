@@ -1,5 +1,4 @@
-import { getDocument } from '../../core/documents.js';
-import { createRefusal } from '../../core/refusal.js';
+import { getRequiredDocument } from '../../core/documents.js';
 import { runTransaction } from '../../core/transaction.js';
 import { DEAL_TYPES } from './dealTypes.js';
 
@@ -23,8 +22,7 @@ async function endRepeat(transaction, type, repeatId) {
 /** Ends a deal now. If it belongs to a daily repeat, the repeat and its other days end too. */
 async function stopDeal(context, type, id) {
   const path = `${type}/${id}`;
-  const deal = await getDocument(context.db, path);
-  if (!deal) throw createRefusal('notFound');
+  const deal = await getRequiredDocument(context.db, path);
 
   async function applyStop(transaction) {
     if (deal.repeatId) await endRepeat(transaction, type, deal.repeatId);

@@ -1,5 +1,5 @@
-import { FieldPath } from 'firebase-admin/firestore';
-import { getDocuments, listDocuments } from '../../core/documents.js';
+import { getDocuments } from '../../core/documents.js';
+import { listPage } from '../../core/paging.js';
 import { loadProductCards } from './loadProductCards.js';
 
 const PAGE_SIZE = 20;
@@ -7,19 +7,14 @@ const PAGE_SIZE = 20;
 /** Returns the caller's saved products, newest first. One that is off sale is only an id. */
 export async function listSavedProducts(context, { cursor }) {
   const { db, caller } = context;
-  const query = db
-    .collection(`profiles/${caller.id}/savedItems`)
-    .orderBy('createdAt', 'desc')
-    .orderBy(FieldPath.documentId(), 'desc')
-    .limit(PAGE_SIZE);
-  const savedItems = await listDocuments(cursor ? query.startAfter(...cursor) : query);
-  const paths = savedItems.map(({ id }) => `products/${id}`);
+  const savedItems = db.collection(`profiles/${caller.id}/savedItems`);
+  const page = await listPage(savedItems, { cursor, pageSize: PAGE_SIZE });
+  const paths = page.items.map(({ id }) => `products/${id}`);
   const listings = await loadProductCards(context, await getDocuments(db, paths));
   const cardsById = new Map(listings.map(({ card }) => [card.id, card]));
 
-  const lastItem = savedItems[PAGE_SIZE - 1];
   return {
-    items: savedItems.map(({ id }) => cardsById.get(id) ?? { id, isUnavailable: true }),
-    cursor: lastItem ? [lastItem.createdAt, lastItem.id] : null,
+    items: page.items.map(({ id }) => cardsById.get(id) ?? { id, isUnavailable: true }),
+    cursor: page.cursor,
   };
 }

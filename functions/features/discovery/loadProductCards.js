@@ -1,12 +1,6 @@
-import { getUniqueValues, indexById } from '@fyeka/domain/collections';
 import { findLiveFlashWindow } from '@fyeka/domain/pricing';
 import { createProductCard } from '@fyeka/domain/productCard';
-import { getDocuments } from '../../core/documents.js';
-
-async function getDocumentsById(db, collection, ids) {
-  const paths = getUniqueValues(ids).map((id) => `${collection}/${id}`);
-  return indexById(await getDocuments(db, paths));
-}
+import { getDocumentsById } from '../../core/documents.js';
 
 /** Returns `{ card, store }` for each of `products` that is active and in an active store. */
 export async function loadProductCards({ db, now }, products) {

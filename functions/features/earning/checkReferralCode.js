@@ -1,6 +1,6 @@
 import { MAX_REFERRAL_GUESSES_PER_HOUR } from '@fyeka/domain/commission';
 import { HOUR_MS } from '@fyeka/domain/time';
-import { checkRateLimit, consumeRateLimit } from '../../core/rateLimit.js';
+import { checkGuessLimit } from '../../core/rateLimit.js';
 import { createRefusal } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 import { findReferrer } from '../accounts/profiles.js';
@@ -15,10 +15,8 @@ export async function checkReferralCode(context, { referralCode }) {
   };
 
   async function readReferrer(transaction) {
-    // Past the limit a correct code is refused too; otherwise guessing could continue.
-    await checkRateLimit(transaction, guessLimit);
     const referrer = await findReferrer(transaction, referralCode);
-    if (!referrer) await consumeRateLimit(transaction, guessLimit);
+    await checkGuessLimit(transaction, guessLimit, { isCorrect: Boolean(referrer) });
     return referrer;
   }
 

@@ -1,21 +1,16 @@
 import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
-import { AggregateField } from 'firebase-admin/firestore';
+import { countDocuments, sumField } from '../../core/documents.js';
 
 /** Returns the Earn screen's figures that no balance document holds, from aggregation queries. */
 export async function getEarnerSummary({ db, caller }) {
-  const [pendingCommissions, referrals] = await Promise.all([
-    db
-      .collection('commissions')
-      .where('earnerId', '==', caller.id)
-      .where('status', '==', 'pending')
-      .aggregate({ amount: AggregateField.sum('amount') })
-      .get(),
-    db
-      .collection('profiles')
-      .where('referredBy', '==', caller.id)
-      .limit(MAX_COUNTED_DOCUMENTS)
-      .count()
-      .get(),
+  const pendingCommissions = db
+    .collection('commissions')
+    .where('earnerId', '==', caller.id)
+    .where('status', '==', 'pending');
+  const referrals = db.collection('profiles').where('referredBy', '==', caller.id);
+  const [pendingAmount, referralCount] = await Promise.all([
+    sumField(pendingCommissions, 'amount'),
+    countDocuments(referrals.limit(MAX_COUNTED_DOCUMENTS)),
   ]);
-  return { pendingAmount: pendingCommissions.data().amount, referralCount: referrals.data().count };
+  return { pendingAmount, referralCount };
 }

@@ -1,11 +1,9 @@
-import { z } from 'zod';
-import { codeSchema, emptySchema } from '../../core/schemas.js';
+import { emptySchema } from '../../core/schemas.js';
 import { checkReferralCode } from './checkReferralCode.js';
 import { confirmCommissions } from './confirmCommissions.js';
 import { getEarnerSummary } from './getEarnerSummary.js';
 import { joinEarningProgramme } from './joinEarningProgramme.js';
-
-const referralCodeSchema = z.strictObject({ referralCode: codeSchema });
+import { referralCodeSchema } from './schemas.js';
 
 export const callables = {
   joinEarningProgramme: { roles: ['shopper'], schema: emptySchema, run: joinEarningProgramme },

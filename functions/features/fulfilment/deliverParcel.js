@@ -1,4 +1,4 @@
-import { sumBy } from '@fyeka/domain/collections';
+import { getSellerAmount } from '@fyeka/domain/fulfilment';
 import { RETURN_WINDOW_MS } from '@fyeka/domain/limits';
 import { notifyProfile } from '../inbox/notifyProfile.js';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
@@ -18,7 +18,7 @@ async function deliverParcel(transaction, parcel) {
     orderNumber: parcel.orderNumber,
     storeId: parcel.storeId,
     paidAmount: parcel.total,
-    sellerAmount: sumBy(parcel.lines, (line) => line.sellerAmount),
+    sellerAmount: getSellerAmount(parcel),
   });
   if (parcel.isCash) {
     transaction.increment(`storeBalances/${parcel.storeId}`, { cashCollected: parcel.total });

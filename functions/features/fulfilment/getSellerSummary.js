@@ -2,24 +2,17 @@ import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
 import { LOW_STOCK_THRESHOLD } from '@fyeka/domain/listing';
 import { getDebtAmount, getPayableAmount } from '@fyeka/domain/payouts';
 import { DAY_MS, getLocalDate, getStartOfDay } from '@fyeka/domain/time';
-import { AggregateField } from 'firebase-admin/firestore';
-import { getDocument } from '../../core/documents.js';
+import { countDocuments, getDocument, sumField } from '../../core/documents.js';
 
 const SALES_DAY_COUNT = 7;
 const SOLD_STATUSES = ['confirmed', 'shipped', 'delivered'];
 
-async function countMatches(query) {
-  return (await query.count().get()).data().count;
-}
-
 async function getDaySales(parcelsQuery, dayStart) {
-  const snapshot = await parcelsQuery
+  const query = parcelsQuery
     .where('status', 'in', SOLD_STATUSES)
     .where('confirmedAt', '>=', dayStart)
-    .where('confirmedAt', '<', dayStart + DAY_MS)
-    .aggregate({ amount: AggregateField.sum('salesAmount') })
-    .get();
-  return { date: getLocalDate(dayStart), amount: snapshot.data().amount };
+    .where('confirmedAt', '<', dayStart + DAY_MS);
+  return { date: getLocalDate(dayStart), amount: await sumField(query, 'salesAmount') };
 }
 
 function listDailySales(parcelsQuery, now) {
@@ -43,8 +36,8 @@ export async function getSellerSummary({ db, caller, now }) {
   const [balance, dailySales, lowStockCount, listingCount] = await Promise.all([
     getDocument(db, `storeBalances/${storeId}`),
     listDailySales(parcelsQuery, now),
-    countMatches(lowStockQuery.limit(MAX_COUNTED_DOCUMENTS)),
-    countMatches(productsQuery.limit(1)),
+    countDocuments(lowStockQuery.limit(MAX_COUNTED_DOCUMENTS)),
+    countDocuments(productsQuery.limit(1)),
   ]);
   return {
     payableAmount: getPayableAmount(balance),

@@ -1,4 +1,3 @@
-import { getUniqueValues, indexById } from '@fyeka/domain/collections';
 import {
   findDateRangeProblem,
   findEntryCountProblem,
@@ -7,9 +6,9 @@ import {
 } from '@fyeka/domain/ledgerExport';
 import { formatCode } from '@fyeka/domain/text';
 import { getLocalDate, getLocalTime } from '@fyeka/domain/time';
-import { listPageByCreatedAt } from '../../core/createdAtPaging.js';
 import { BYTE_ORDER_MARK, formatCsvRows } from '../../core/csv.js';
-import { getDocuments } from '../../core/documents.js';
+import { countDocuments, getDocumentsById } from '../../core/documents.js';
+import { listPage } from '../../core/paging.js';
 import { throwIfProblem } from '../../core/refusal.js';
 
 const PAGE_SIZE = 1000;
@@ -42,11 +41,8 @@ function listLegRows(entry, storesById) {
 }
 
 async function checkEntryCount(entriesQuery) {
-  const snapshot = await entriesQuery
-    .limit(MAX_LEDGER_EXPORT_ENTRIES + 1)
-    .count()
-    .get();
-  throwIfProblem(findEntryCountProblem(snapshot.data().count));
+  const entryCount = await countDocuments(entriesQuery.limit(MAX_LEDGER_EXPORT_ENTRIES + 1));
+  throwIfProblem(findEntryCountProblem(entryCount));
 }
 
 /** Returns one page of the ledger as CSV, a row per leg. The pages concatenate to the file. */
@@ -60,10 +56,9 @@ export async function exportLedger({ db }, { cursor, ...dateRange }) {
   if (!cursor) await checkEntryCount(entriesQuery);
 
   const paging = { cursor, pageSize: PAGE_SIZE, direction: 'asc' };
-  const page = await listPageByCreatedAt(entriesQuery, paging);
-  const storeIds = getUniqueValues(page.items.map((entry) => entry.storeId));
-  const storePaths = storeIds.map((id) => `stores/${id}`);
-  const storesById = indexById(await getDocuments(db, storePaths));
+  const page = await listPage(entriesQuery, paging);
+  const storeIds = page.items.map((entry) => entry.storeId);
+  const storesById = await getDocumentsById(db, 'stores', storeIds);
 
   const header = cursor ? '' : BYTE_ORDER_MARK + (await formatCsvRows([HEADINGS]));
   const rows = page.items.flatMap((entry) => listLegRows(entry, storesById));

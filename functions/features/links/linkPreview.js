@@ -1,10 +1,5 @@
 import { formatMoney } from '@fyeka/domain/money';
-import {
-  findLiveFlashWindow,
-  getFlashAllowance,
-  getMinimumQty,
-  getUnitPrice,
-} from '@fyeka/domain/pricing';
+import { findLiveFlashWindow, getMinimumQty, getStartingPrice } from '@fyeka/domain/pricing';
 import { getCampaignPhase, getNextCutAmount } from '@fyeka/domain/slash';
 import { getDocument } from '../../core/documents.js';
 
@@ -30,12 +25,11 @@ async function loadProductPreview({ db, now }, productId, texts) {
   if (!product) return null;
   const flashWindow = findLiveFlashWindow(product, now);
   const sale = flashWindow && (await getDocument(db, `flashSales/${flashWindow.id}`));
-  const flashAllowance = sale ? getFlashAllowance(sale, 0) : 0;
   const qty = getMinimumQty(product);
   return {
     title: product.title,
     description: qty > 1 ? texts.describeWholesale(qty) : texts.productDescription,
-    price: getUnitPrice({ product, qty, productQty: qty, sale, flashAllowance }).unitPrice,
+    price: getStartingPrice(product, sale).unitPrice,
     image: product.images[0],
   };
 }

@@ -1,8 +1,7 @@
 import { MAX_IMPORTS_PER_HOUR } from '@fyeka/domain/listingImport';
 import { HOUR_MS } from '@fyeka/domain/time';
-import { consumeRateLimit } from '../../core/rateLimit.js';
+import { commitRateLimitUse } from '../../core/rateLimit.js';
 import { createRefusal } from '../../core/refusal.js';
-import { runTransaction } from '../../core/transaction.js';
 import { listCategories } from '../categories/listCategories.js';
 import { buildReport } from './buildReport.js';
 import { createCategoryLookup } from './categoryNames.js';
@@ -15,10 +14,7 @@ import { readTable } from './readTable.js';
 
 function countImport(context) {
   const key = `importListings:${context.caller.storeId}`;
-  const rateLimit = { key, limit: MAX_IMPORTS_PER_HOUR, windowMs: HOUR_MS };
-  return runTransaction(context, (transaction) => consumeRateLimit(transaction, rateLimit), {
-    queueKeys: [key],
-  });
+  return commitRateLimitUse(context, { key, limit: MAX_IMPORTS_PER_HOUR, windowMs: HOUR_MS });
 }
 
 async function parseFile(input) {

@@ -1,8 +1,8 @@
 import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
 import { isLowOnStock, LOW_STOCK_THRESHOLD } from '@fyeka/domain/listing';
-import { FieldPath } from 'firebase-admin/firestore';
 import { isOperator } from '../../core/callable.js';
-import { listDocuments } from '../../core/documents.js';
+import { countDocuments } from '../../core/documents.js';
+import { listPage } from '../../core/paging.js';
 import { createRefusal } from '../../core/refusal.js';
 import { getSearchWords } from './searchKeys.js';
 
@@ -53,27 +53,24 @@ async function applyRarestWord(query, words) {
     .map((word) => query.where('searchKeys', 'array-contains', word));
   if (wordQueries.length === 1) return wordQueries[0];
 
-  const snapshots = await Promise.all(
-    wordQueries.map((wordQuery) => wordQuery.limit(MAX_COUNTED_DOCUMENTS).count().get()),
+  const counts = await Promise.all(
+    wordQueries.map((wordQuery) => countDocuments(wordQuery.limit(MAX_COUNTED_DOCUMENTS))),
   );
-  const counts = snapshots.map((snapshot) => snapshot.data().count);
   return wordQueries[counts.indexOf(Math.min(...counts))];
 }
 
 /** Reads a bounded number of batches, so a page can be short or empty and still have a cursor. */
-async function readPage(query, { ordering: [field, direction], isMatch, cursor }) {
-  const batchQuery = query
-    .orderBy(field, direction)
-    .orderBy(FieldPath.documentId(), direction)
-    .limit(PAGE_SIZE);
+async function readPage(query, { ordering: [sortField, direction], isMatch, cursor }) {
   const page = { items: [], cursor };
   for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_CALL; batchIndex += 1) {
-    const products = await listDocuments(
-      page.cursor ? batchQuery.startAfter(...page.cursor) : batchQuery,
-    );
-    const lastProduct = products.at(-1);
-    page.items.push(...products.filter(isMatch).map(buildRow));
-    page.cursor = products.length === PAGE_SIZE ? [lastProduct[field], lastProduct.id] : null;
+    const batch = await listPage(query, {
+      cursor: page.cursor,
+      pageSize: PAGE_SIZE,
+      sortField,
+      direction,
+    });
+    page.items.push(...batch.items.filter(isMatch).map(buildRow));
+    page.cursor = batch.cursor;
     if (!page.cursor || page.items.length >= PAGE_SIZE) break;
   }
   return page;

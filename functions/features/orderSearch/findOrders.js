@@ -2,8 +2,8 @@ import { getUniqueValues, indexById } from '@fyeka/domain/collections';
 import { parsePhone } from '@fyeka/domain/phone';
 import { normalizeCode, sanitizeInput } from '@fyeka/domain/text';
 import { Filter } from 'firebase-admin/firestore';
-import { listPageByCreatedAt } from '../../core/createdAtPaging.js';
 import { getDocument, getDocuments, listDocuments } from '../../core/documents.js';
+import { listPage } from '../../core/paging.js';
 import { idSchema } from '../../core/schemas.js';
 import { getBankReferencePath } from '../ledger/bankReferences.js';
 
@@ -42,7 +42,7 @@ async function findOrdersByCode(db, text) {
 function listOrderPage(db, text, cursor) {
   const orders = db.collection('orders');
   const paging = { cursor, pageSize: PAGE_SIZE };
-  if (text === '') return listPageByCreatedAt(orders, paging);
+  if (text === '') return listPage(orders, paging);
 
   const phone = parsePhone(text).value;
   if (!phone) return { items: [], cursor: null };
@@ -50,7 +50,7 @@ function listOrderPage(db, text, cursor) {
     Filter.where('buyerPhone', '==', phone),
     Filter.where('address.phone', '==', phone),
   );
-  return listPageByCreatedAt(orders.where(hasPhone), paging);
+  return listPage(orders.where(hasPhone), paging);
 }
 
 /** Finds orders by number, phone or payment reference. An empty `text` lists the newest orders. */

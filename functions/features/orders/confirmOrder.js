@@ -1,4 +1,4 @@
-import { sumBy } from '@fyeka/domain/collections';
+import { getSellerAmount } from '@fyeka/domain/fulfilment';
 import { notifyProfile } from '../inbox/notifyProfile.js';
 import { takeOrderStock } from '../stock/orderStock.js';
 import { describeNewParcel, describeOrderConfirmed } from './notifications.js';
@@ -11,7 +11,7 @@ export async function confirmOrder(transaction, orderId) {
   await takeOrderStock(transaction, order);
   for (const parcel of parcels) {
     // Stored on the parcel because an aggregation query cannot sum over `lines`.
-    const salesAmount = sumBy(parcel.lines, (line) => line.sellerAmount);
+    const salesAmount = getSellerAmount(parcel);
     transitionParcel(transaction, parcel, 'confirmed', { confirmedAt, salesAmount });
     notifyProfile(transaction, parcel.sellerId, describeNewParcel(parcel));
   }

@@ -1,11 +1,6 @@
-import { z } from 'zod';
-import { idSchema } from '../../core/schemas.js';
 import { cancelOrder } from './cancelOrder.js';
+import { cancelOrderSchema } from './schemas.js';
 
 export const callables = {
-  cancelOrder: {
-    roles: ['shopper'],
-    schema: z.strictObject({ orderId: idSchema }),
-    run: cancelOrder,
-  },
+  cancelOrder: { roles: ['shopper'], schema: cancelOrderSchema, run: cancelOrder },
 };

@@ -1,3 +1,4 @@
+import { UNDELIVERED_STATUSES } from '@fyeka/domain/orderStatus';
 import { createRefusal } from '../../core/refusal.js';
 
 // A counter document per buyer lets checkout enforce its limits without a query.
@@ -8,7 +9,7 @@ export function getOpenOrderCountsPath(profileId) {
 
 function getCounterName(paymentMethod, status) {
   if (paymentMethod === 'cod') {
-    return ['placed', 'confirmed', 'shipped'].includes(status) ? 'cashCount' : null;
+    return UNDELIVERED_STATUSES.includes(status) ? 'cashCount' : null;
   }
   return status === 'placed' ? 'unpaidCount' : null;
 }

@@ -6,8 +6,7 @@ import {
   parseLocalDateTime,
 } from '@fyeka/domain/time';
 import pMap from 'p-map';
-import { getDocuments } from '../../core/documents.js';
-import { sumField } from './sumField.js';
+import { countDocuments, getDocuments, sumField } from '../../core/documents.js';
 
 const OVERVIEW_DAY_COUNT = 30;
 const CONCURRENT_DAY_COUNT = 5;
@@ -35,8 +34,8 @@ async function summarizeDay(db, date) {
       date,
     );
   const entries = filterByDate(db.collection('ledger'), 'createdAt', date);
-  const [orders, salesAmount, promotionCost, commissionCost, feeTotal] = await Promise.all([
-    querySales('orders').count().get(),
+  const [orderCount, salesAmount, promotionCost, commissionCost, feeTotal] = await Promise.all([
+    countDocuments(querySales('orders')),
     sumField(querySales('parcels'), 'total'),
     sumField(entries, 'totals.promotions'),
     sumField(entries, 'totals.commissions'),
@@ -44,7 +43,7 @@ async function summarizeDay(db, date) {
   ]);
   return {
     id: date,
-    orderCount: orders.data().count,
+    orderCount,
     salesAmount,
     promotionCost,
     commissionCost,

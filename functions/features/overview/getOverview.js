@@ -1,5 +1,6 @@
+import { AWAITING_DELIVERY_STATUSES } from '@fyeka/domain/orderStatus';
+import { sumField } from '../../core/documents.js';
 import { listDailySummaries } from './dailySummaries.js';
-import { sumField } from './sumField.js';
 
 async function getBalances({ db }) {
   const sumPositive = (collection, field) =>
@@ -7,7 +8,7 @@ async function getBalances({ db }) {
   const prepaidParcels = db
     .collection('parcels')
     .where('isCash', '==', false)
-    .where('status', 'in', ['confirmed', 'shipped']);
+    .where('status', 'in', AWAITING_DELIVERY_STATUSES);
 
   const [refunds, prepaid, storeNet, storePayouts, earnerNet, earnerPayouts, storeDebt] =
     await Promise.all([

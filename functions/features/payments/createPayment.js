@@ -2,7 +2,7 @@ import { isGatewayMethod } from '@fyeka/domain/paymentMethods';
 import { MINUTE_MS } from '@fyeka/domain/time';
 import { generateCode } from '../../core/ids.js';
 
-export const PAYMENT_REFERENCE_LENGTH = 12;
+const PAYMENT_REFERENCE_LENGTH = 12;
 
 /** Creates one pending attempt to pay for an order. Its id is its reference. */
 export function createPayment(transaction, { orderId, profileId, amount, method, payerPhone }) {

@@ -1,11 +1,6 @@
-import { z } from 'zod';
-import { idSchema } from '../../core/schemas.js';
 import { getProductPage } from './getProductPage.js';
+import { getProductPageSchema } from './schemas.js';
 
 export const callables = {
-  getProductPage: {
-    roles: 'anyone',
-    schema: z.strictObject({ productId: idSchema }),
-    run: getProductPage,
-  },
+  getProductPage: { roles: 'anyone', schema: getProductPageSchema, run: getProductPage },
 };

@@ -1,6 +1,6 @@
 import { getReceivedStatus } from '@fyeka/domain/paymentStatus';
 import { findReceiptProblem, getAdvanceAmount } from '@fyeka/domain/settlement';
-import { getDocument } from '../../core/documents.js';
+import { getRequiredDocument } from '../../core/documents.js';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
 import { notifyProfile } from '../inbox/notifyProfile.js';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
@@ -53,8 +53,7 @@ async function recordSettlement(transaction, refund, receipt) {
 export async function settleRefund(context, { refundId, receipt, confirmAdvance }) {
   throwIfProblem(findReceiptProblem({ receipt }));
   const path = `refunds/${refundId}`;
-  const storedRefund = await getDocument(context.db, path);
-  if (!storedRefund) throw createRefusal('notFound');
+  const storedRefund = await getRequiredDocument(context.db, path);
 
   return runOrderTransaction(context, { orderId: storedRefund.orderId }, async (transaction) => {
     const refund = await transaction.get(path);

@@ -1,24 +1,6 @@
-import { REPORT_DECISIONS_BY_KIND, REPORT_REASONS_BY_KIND } from '@fyeka/domain/reports';
-import { z } from 'zod';
-import { idSchema, noteSchema } from '../../core/schemas.js';
 import { resolveReport } from './resolveReport.js';
+import { resolveReportSchema, submitReportSchema } from './schemas.js';
 import { submitReport } from './submitReport.js';
-
-const submitReportSchema = z
-  .strictObject({
-    kind: z.enum(Object.keys(REPORT_REASONS_BY_KIND)),
-    targetId: idSchema,
-    threadId: idSchema.optional(),
-    reason: z.enum(Object.values(REPORT_REASONS_BY_KIND).flat()),
-    note: noteSchema.default(''),
-  })
-  .refine(({ kind, threadId }) => kind !== 'message' || threadId, { path: ['threadId'] });
-
-const resolveReportSchema = z.strictObject({
-  reportId: idSchema,
-  decision: z.enum(Object.values(REPORT_DECISIONS_BY_KIND).flat()),
-  note: noteSchema.default(''),
-});
 
 export const callables = {
   submitReport: { roles: ['shopper'], schema: submitReportSchema, run: submitReport },

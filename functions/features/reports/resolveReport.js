@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { findReportDecisionProblem } from '@fyeka/domain/reports';
-import { getDocument } from '../../core/documents.js';
+import { getDocument, getRequiredDocument } from '../../core/documents.js';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 import { moderateListing } from '../listings/listingVisibility.js';
@@ -45,8 +45,7 @@ async function listRelatedReports(transaction, report, decision) {
  */
 export async function resolveReport(context, { reportId, decision, note }) {
   const path = `reports/${reportId}`;
-  const report = await getDocument(context.db, path);
-  if (!report) throw createRefusal('notFound');
+  const report = await getRequiredDocument(context.db, path);
   if (report.resolution?.decision === decision) return;
   if (report.status !== 'open') throw createRefusal('reportAlreadyResolved');
   throwIfProblem(findReportDecisionProblem(report, { decision, note }));

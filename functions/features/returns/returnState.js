@@ -1,6 +1,6 @@
 import { indexById } from '@fyeka/domain/collections';
 import { getReturnState } from '@fyeka/domain/returnStatus';
-import { getDocument } from '../../core/documents.js';
+import { getRequiredDocument } from '../../core/documents.js';
 import { createRefusal } from '../../core/refusal.js';
 import { refreshOrder, transitionParcel } from '../orders/orderState.js';
 import { runOrderTransaction } from '../orders/runOrderTransaction.js';
@@ -13,10 +13,9 @@ const COUNTER_DELTAS = {
 };
 
 /** Like `runOrderTransaction`, for one return: runs `work(transaction, returnRequest)`. */
-export async function runReturnTransaction(context, { returnId, isAccessible = () => true }, work) {
+export async function runReturnTransaction(context, { returnId, isAccessible }, work) {
   const path = `returns/${returnId}`;
-  const returnRequest = await getDocument(context.db, path);
-  if (!returnRequest || !isAccessible(returnRequest)) throw createRefusal('notFound');
+  const returnRequest = await getRequiredDocument(context.db, path, isAccessible);
   return runOrderTransaction(context, { orderId: returnRequest.orderId }, async (transaction) =>
     work(transaction, await transaction.get(path)),
   );

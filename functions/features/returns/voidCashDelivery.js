@@ -1,4 +1,4 @@
-import { sumBy } from '@fyeka/domain/collections';
+import { getSellerAmount } from '@fyeka/domain/fulfilment';
 import { postLedgerEntry } from '../ledger/postLedgerEntry.js';
 import { cancelParcels } from '../orders/cancelParcels.js';
 
@@ -14,7 +14,7 @@ export async function voidCashDelivery(transaction, parcelId, note) {
     orderNumber: parcel.orderNumber,
     storeId: parcel.storeId,
     paidAmount: parcel.total,
-    sellerAmount: sumBy(parcel.lines, (line) => line.sellerAmount),
+    sellerAmount: getSellerAmount(parcel),
   });
   transaction.increment(`storeBalances/${parcel.storeId}`, { cashCollected: -parcel.total });
   transaction.update(path, {

@@ -1,5 +1,5 @@
-import { findLiveFlashWindow, getMinimumQty } from '@fyeka/domain/pricing';
-import { getStartingPrice, roundRating } from '@fyeka/domain/productCard';
+import { findLiveFlashWindow, getMinimumQty, getStartingPrice } from '@fyeka/domain/pricing';
+import { roundRating } from '@fyeka/domain/productCard';
 import { getAvailableStock } from '@fyeka/domain/stock';
 import { createTermText } from './terms.js';
 

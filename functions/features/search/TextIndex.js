@@ -17,7 +17,9 @@ export function getUnion(idSets) {
 
 /** The result may be one of `idSets`, so it must not be modified. */
 export function getIntersection(idSets) {
-  const [smallestSet = new Set(), ...otherSets] = idSets.toSorted((a, b) => a.size - b.size);
+  const [smallestSet = new Set(), ...otherSets] = idSets.toSorted(
+    (first, second) => first.size - second.size,
+  );
   if (otherSets.length === 0) return smallestSet;
   return new Set([...smallestSet].filter((id) => otherSets.every((ids) => ids.has(id))));
 }

@@ -1,6 +1,5 @@
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@fyeka/domain/listingImport';
-import { FieldPath } from 'firebase-admin/firestore';
-import { listDocuments } from '../../core/documents.js';
+import { listPage } from '../../core/paging.js';
 
 const PAGE_SIZE = 1000;
 // Leaves room for the header and for CSV quoting.
@@ -11,19 +10,15 @@ const MAX_PART_BYTES = 0.8 * MAX_IMPORT_BYTES;
  * accepts. The returned `cursor` is null for the last part; `nameSuffix` numbers a part's file.
  */
 export async function readExportPart(query, { cursor, buildRows }) {
-  const pageQuery = query
-    .orderBy('createdAt', 'desc')
-    .orderBy(FieldPath.documentId(), 'desc')
-    .limit(PAGE_SIZE);
   const part = cursor?.part ?? 1;
   const rows = [];
   let byteCount = 0;
   let after = cursor?.after;
-  let documents;
+  let page;
 
   do {
-    documents = await listDocuments(after ? pageQuery.startAfter(...after) : pageQuery);
-    for (const document of documents) {
+    page = await listPage(query, { cursor: after, pageSize: PAGE_SIZE });
+    for (const document of page.items) {
       const documentRows = buildRows(document);
       byteCount += Buffer.byteLength(JSON.stringify(documentRows));
       if (rows.length + documentRows.length > MAX_IMPORT_ROWS || byteCount > MAX_PART_BYTES) {
@@ -32,6 +27,6 @@ export async function readExportPart(query, { cursor, buildRows }) {
       rows.push(...documentRows);
       after = [document.createdAt, document.id];
     }
-  } while (documents.length === PAGE_SIZE);
+  } while (page.cursor);
   return { rows, cursor: null, nameSuffix: part > 1 ? `-${part}` : '' };
 }

@@ -1,14 +1,6 @@
-import { z } from 'zod';
-import { idSchema, referenceSchema } from '../../core/schemas.js';
 import { recordRepayment } from './recordRepayment.js';
 import { releaseSellerFunds } from './releaseSellerFunds.js';
-
-const recordRepaymentSchema = z.strictObject({
-  storeId: idSchema,
-  amount: z.int(),
-  receipt: referenceSchema,
-  confirmExcess: z.boolean().default(false),
-});
+import { recordRepaymentSchema } from './schemas.js';
 
 export const callables = {
   recordRepayment: { roles: ['admin'], schema: recordRepaymentSchema, run: recordRepayment },

@@ -1,11 +1,10 @@
+import { UNDELIVERED_STATUSES } from '@fyeka/domain/orderStatus';
 import {
   getCampaignPhase,
   MAX_ACTIVE_CAMPAIGNS,
   SLASH_PURCHASE_WINDOW_MS,
 } from '@fyeka/domain/slash';
 import { createRefusal } from '../../core/refusal.js';
-
-const UNDELIVERED_ORDER_STATUSES = ['placed', 'confirmed', 'shipped'];
 
 // MAX_CAMPAIGN_STARTS_PER_DAY bounds the result.
 function listRecentCampaigns(transaction) {
@@ -25,7 +24,7 @@ async function checkCampaignIsFinal(transaction, campaign) {
     throw createRefusal('slashAlreadyStarted', { campaignId: campaign.id });
   // Cancelling the order would reopen this campaign beside the new one.
   const order = await transaction.get(`orders/${campaign.orderId}`);
-  if (UNDELIVERED_ORDER_STATUSES.includes(order.status)) throw createRefusal('slashOrderOpen');
+  if (UNDELIVERED_STATUSES.includes(order.status)) throw createRefusal('slashOrderOpen');
 }
 
 /** Refuses a second live campaign on `productId`, and one more than MAX_ACTIVE_CAMPAIGNS. */

@@ -1,7 +1,6 @@
-import { getUniqueValues, indexById } from '@fyeka/domain/collections';
 import { getCampaignTerms, getOfferStatus } from '@fyeka/domain/slashRule';
-import { FieldPath } from 'firebase-admin/firestore';
-import { getDocuments, listDocuments } from '../../core/documents.js';
+import { getDocumentsById } from '../../core/documents.js';
+import { listPage } from '../../core/paging.js';
 
 const PAGE_SIZE = 20;
 
@@ -22,23 +21,16 @@ function summarizeRule(rule, product, store) {
 }
 
 async function listRulePage(db, query, cursor) {
-  const firstPage = query
-    .orderBy('savedAt', 'desc')
-    .orderBy(FieldPath.documentId(), 'desc')
-    .limit(PAGE_SIZE);
-  const rules = await listDocuments(cursor ? firstPage.startAfter(...cursor) : firstPage);
-  const productPaths = rules.map((rule) => `products/${rule.id}`);
-  const products = await getDocuments(db, productPaths);
-  const storePaths = getUniqueValues(products.map((product) => `stores/${product.storeId}`));
-  const stores = indexById(await getDocuments(db, storePaths));
-
-  const lastRule = rules.at(-1);
-  return {
-    items: products.map((product, index) =>
-      summarizeRule(rules[index], product, stores[product.storeId]),
-    ),
-    cursor: rules.length === PAGE_SIZE ? [lastRule.savedAt, lastRule.id] : null,
-  };
+  const page = await listPage(query, { cursor, pageSize: PAGE_SIZE, sortField: 'savedAt' });
+  const productIds = page.items.map((rule) => rule.id);
+  const products = await getDocumentsById(db, 'products', productIds);
+  const storeIds = Object.values(products).map((product) => product.storeId);
+  const stores = await getDocumentsById(db, 'stores', storeIds);
+  const items = page.items.map((rule) => {
+    const product = products[rule.id];
+    return summarizeRule(rule, product, stores[product.storeId]);
+  });
+  return { items, cursor: page.cursor };
 }
 
 export function listSlashRules({ db }, { cursor }) {

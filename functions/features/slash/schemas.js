@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { codeSchema, idSchema, timestampSchema } from '../../core/schemas.js';
+import { timestampCursorSchema } from '../../core/paging.js';
+import { codeSchema, idSchema } from '../../core/schemas.js';
 
 export const productIdSchema = z.strictObject({ productId: idSchema });
 export const campaignIdSchema = z.strictObject({ campaignId: idSchema });
@@ -13,6 +14,4 @@ export const saveSlashRuleSchema = productIdSchema.extend({
   quota: z.number(),
 });
 
-export const rulePageSchema = z.strictObject({
-  cursor: z.tuple([timestampSchema, idSchema]).nullish(),
-});
+export const rulePageSchema = z.strictObject({ cursor: timestampCursorSchema });

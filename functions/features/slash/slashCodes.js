@@ -6,7 +6,7 @@ import {
 } from '@fyeka/domain/slash';
 import { HOUR_MS } from '@fyeka/domain/time';
 import { generateCode } from '../../core/ids.js';
-import { checkRateLimit, consumeRateLimit } from '../../core/rateLimit.js';
+import { checkGuessLimit } from '../../core/rateLimit.js';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 
@@ -32,9 +32,7 @@ export async function findSlash(context, { code }) {
 
   async function readCodeEntry(transaction) {
     const entry = await transaction.get(`slashCodes/${code}`);
-    // Past the limit a correct code is refused too; otherwise guessing could continue.
-    if (entry) await checkRateLimit(transaction, guessLimit);
-    else await consumeRateLimit(transaction, guessLimit);
+    await checkGuessLimit(transaction, guessLimit, { isCorrect: Boolean(entry) });
     return entry;
   }
 

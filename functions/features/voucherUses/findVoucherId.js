@@ -1,7 +1,7 @@
 import { MAX_VOUCHER_GUESSES_PER_HOUR } from '@fyeka/domain/limits';
 import { HOUR_MS } from '@fyeka/domain/time';
 import { listDocuments } from '../../core/documents.js';
-import { checkRateLimit, consumeRateLimit } from '../../core/rateLimit.js';
+import { checkGuessLimit } from '../../core/rateLimit.js';
 import { createRefusal } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 
@@ -20,11 +20,9 @@ export async function findVoucherId(context, code) {
     limit: MAX_VOUCHER_GUESSES_PER_HOUR,
     windowMs: HOUR_MS,
   };
-  // Past the limit a correct code is refused too; otherwise guessing could continue.
-  const applyLimit = voucher ? checkRateLimit : consumeRateLimit;
-  await runTransaction(context, (transaction) => applyLimit(transaction, guessLimit), {
-    queueKeys: [guessLimit.key],
-  });
+  const work = (transaction) =>
+    checkGuessLimit(transaction, guessLimit, { isCorrect: Boolean(voucher) });
+  await runTransaction(context, work, { queueKeys: [guessLimit.key] });
   if (!voucher) throw createRefusal('voucherNotFound', { field: 'voucherCode' });
   return voucher.id;
 }
