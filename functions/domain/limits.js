@@ -23,4 +23,5 @@ export const MAX_CANCELLATIONS_PER_DAY = 20;
 export const MAX_VOUCHER_GUESSES_PER_HOUR = 20;
 
 export const MAX_PARCELS_PER_SHIPMENT = 100;
-export const RETURN_WINDOW_MS = 7 * DAY_MS;
+export const RETURN_WINDOW_DAYS = 7;
+export const RETURN_WINDOW_MS = RETURN_WINDOW_DAYS * DAY_MS;

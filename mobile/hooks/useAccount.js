@@ -10,3 +10,8 @@ export function useAccount() {
   const hasRole = (role) => profile?.roles.includes(role) ?? false;
   return { uid, profile, isLoading, hasRole };
 }
+
+/** The `uid` once Firebase Auth has confirmed it, which a Firestore listener needs; otherwise null. */
+export function useResolvedUid() {
+  return useAccountStore((state) => (state.isAuthResolved ? state.uid : null));
+}

@@ -32,8 +32,8 @@ export function useCompleteSignIn() {
   });
 }
 
-export function useRequestCode(options) {
-  return useAction(requestCode, options);
+export function useRequestCode(onSuccess) {
+  return useAction(requestCode, { onSuccess });
 }
 
 export function useAddPhone() {

@@ -1,7 +1,8 @@
-import { onlineManager, useMutation, useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 
 import { reportError, ServerError } from '../lib/errors';
+import { invalidateQueryKeys } from '../lib/queryClient';
 
 /**
  * Wraps `perform(input)`, a change on the server. It fails at once when offline, and a call made
@@ -15,7 +16,6 @@ import { reportError, ServerError } from '../lib/errors';
  * @param {(error: ServerError) => void} [options.onError]
  */
 export function useAction(perform, { invalidates = [], onSuccess, onError = reportError } = {}) {
-  const queryClient = useQueryClient();
   const pendingCall = useRef(null);
 
   const { mutateAsync, isPending, data, error, variables, reset } = useMutation({
@@ -25,7 +25,10 @@ export function useAction(perform, { invalidates = [], onSuccess, onError = repo
     },
     onSuccess: (result, input) => onSuccess?.(result, input),
     // Also after a failure: a refusal often means that the screen's data is out of date.
-    onSettled: () => invalidates.forEach((queryKey) => queryClient.invalidateQueries({ queryKey })),
+    // The promise is not returned, so the action does not wait for the refetch.
+    onSettled: () => {
+      invalidateQueryKeys(invalidates);
+    },
   });
 
   function runAsync(input) {

@@ -1,8 +1,8 @@
 import { getDealStatus } from '@fyeka/domain/dealSchedule';
-import { useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { listDeals } from '../lib/deals';
+import { invalidateQueryKeys } from '../lib/queryClient';
 import { usePagedCall } from './usePagedCall';
 import { useServerTime } from './useServerTime';
 import { useShopConfig } from './useShopConfig';
@@ -32,11 +32,7 @@ export function useLaterDeals(list, firstCursor) {
   return { ...query, data: [], hasNextPage: Boolean(firstCursor) };
 }
 
-export function useRefreshDeals() {
-  const queryClient = useQueryClient();
-  return () =>
-    Promise.all(DEALS_TAB_KEYS.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
-}
+export const refreshDeals = () => invalidateQueryKeys(DEALS_TAB_KEYS);
 
 /** Splits the distinct `deals` by the server's clock, and renders again when one starts or ends. */
 export function useDealsByStatus(deals = []) {

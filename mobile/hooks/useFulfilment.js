@@ -1,5 +1,5 @@
 import { MAX_PARCELS_PER_SHIPMENT } from '@fyeka/domain/limits';
-import { keepPreviousData, useQueries, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQueries } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { combineQueries } from '../lib/combineQueries';
@@ -12,6 +12,7 @@ import {
   markDelivered,
   shipParcels,
 } from '../lib/fulfilment';
+import { invalidateQueryKeys } from '../lib/queryClient';
 import { describeSellerReturns } from '../lib/returns';
 import { useAccount } from './useAccount';
 import { useAction } from './useAction';
@@ -65,17 +66,14 @@ export function useParcelCounts(statuses) {
   return Object.fromEntries(statuses.map((status, index) => [status, results[index].data]));
 }
 
-/** Returns a function that refetches the seller's queues, counts and summary. */
-export function useRefreshParcels() {
-  const queryClient = useQueryClient();
-  return () => queryClient.invalidateQueries({ queryKey: ['parcels'] });
-}
+/** Refetches the seller's queues, counts and summary. */
+export const refreshParcels = () => invalidateQueryKeys([['parcels']]);
 
 export const useShipParcels = () => useAction(shipParcels, { invalidates: [['parcels']] });
-export const useMarkDelivered = (options) =>
+export const useMarkDelivered = (onSuccess) =>
   useAction(markDelivered, {
     invalidates: [['parcels'], ['storeBalances'], ['ledger']],
-    ...options,
+    onSuccess,
   });
 export const useCancelParcel = () =>
   useAction(cancelParcel, { invalidates: [['parcels'], ['orders'], ['products'], ['refunds']] });

@@ -49,7 +49,7 @@ export function useOrderDetail(orderId) {
   });
 }
 
-export const useCancelOrder = (options) =>
-  useAction(cancelOrder, { invalidates: [['orders']], ...options });
-export const useConfirmReceived = (options) =>
-  useAction(confirmReceived, { invalidates: [['orders']], ...options });
+export const useCancelOrder = (onSuccess) =>
+  useAction(cancelOrder, { invalidates: [['orders']], onSuccess });
+export const useConfirmReceived = (onSuccess) =>
+  useAction(confirmReceived, { invalidates: [['orders']], onSuccess });

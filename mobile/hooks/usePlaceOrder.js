@@ -1,4 +1,4 @@
-import { queryClient } from '../lib/queryClient';
+import { invalidateQueryKeys } from '../lib/queryClient';
 import { SHOP_CONFIG_KEY } from '../lib/shopConfig';
 import { submitOrder } from '../store/checkoutStore';
 import { useAction } from './useAction';
@@ -6,13 +6,9 @@ import { useAction } from './useAction';
 const QUOTE_KEYS = [['products'], ['vouchers'], ['addresses'], SHOP_CONFIG_KEY];
 const ORDER_KEYS = [['products'], ['vouchers'], ['orders'], ['flashSales'], ['slashCampaigns']];
 
-function invalidateKeys(queryKeys) {
-  queryKeys.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
-}
-
 /** Refreshes what a new order changes. */
 export function invalidateOrderQueries() {
-  invalidateKeys(ORDER_KEYS);
+  invalidateQueryKeys(ORDER_KEYS);
 }
 
 /**
@@ -28,7 +24,7 @@ export function usePlaceOrder({ isFromCart, confirmNewTotal }) {
       if (orderId) invalidateOrderQueries();
       return orderId;
     } catch (error) {
-      invalidateKeys(QUOTE_KEYS);
+      invalidateQueryKeys(QUOTE_KEYS);
       if (error.reason !== 'totalChanged') throw error;
       const isAccepted = await confirmNewTotal(error.values);
       return isAccepted ? placeOrder({ ...order, expectedTotal: error.values.total }) : null;

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { signOutUser, watchProfile } from '../lib/account';
 import { applyProfile, useAccountStore } from '../store/accountStore';
 import { syncLanguage, useLanguageStore } from '../store/languageStore';
+import { useResolvedUid } from './useAccount';
 import { useCanStartBackgroundWork } from './useCanStartBackgroundWork';
 import { useIsOnline } from './useIsOnline';
 
@@ -20,7 +21,7 @@ function handleProfile(profile) {
 export function useProfileSync() {
   const isOnline = useIsOnline();
   const canStartBackgroundWork = useCanStartBackgroundWork();
-  const uid = useAccountStore((state) => (state.isAuthResolved ? state.uid : null));
+  const uid = useResolvedUid();
   const hasProfile = useAccountStore((state) => state.profile !== null);
   const profileLanguage = useAccountStore((state) => state.profile?.language);
   const language = useLanguageStore((state) => state.language);

@@ -1,7 +1,8 @@
-import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { combineQueries } from '../lib/combineQueries';
+import { invalidateQueryKeys } from '../lib/queryClient';
 import { countQueueItems, listQueueItems, QUEUES } from '../lib/queues';
 import { usePagedCall } from './usePagedCall';
 
@@ -30,8 +31,4 @@ export function useQueueLengths() {
   );
 }
 
-export function useRefreshQueueLengths() {
-  const queryClient = useQueryClient();
-  const refreshLength = (name) => queryClient.invalidateQueries({ queryKey: getLengthKey(name) });
-  return () => Promise.all(QUEUE_NAMES.map(refreshLength));
-}
+export const refreshQueueLengths = () => invalidateQueryKeys(QUEUE_NAMES.map(getLengthKey));

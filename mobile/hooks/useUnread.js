@@ -1,6 +1,6 @@
 import { describeUnreadThreads } from '../lib/chat';
 import { describeUnreadItems } from '../lib/inbox';
-import { useAccountStore } from '../store/accountStore';
+import { useResolvedUid } from './useAccount';
 import { useCanStartBackgroundWork } from './useCanStartBackgroundWork';
 import { useLiveList } from './useLiveList';
 
@@ -13,7 +13,7 @@ const QUERY_BUILDERS = { chat: describeUnreadThreads, inbox: describeUnreadItems
  * @param {'chat' | 'inbox'} source
  */
 export function useUnreadDocuments(source) {
-  const uid = useAccountStore((state) => (state.isAuthResolved ? state.uid : null));
+  const uid = useResolvedUid();
   const listQuery = uid && QUERY_BUILDERS[source](uid, MAX_BADGE_COUNT + 1);
   return useLiveList(listQuery, { enabled: useCanStartBackgroundWork() }).data;
 }

@@ -1,8 +1,7 @@
 import { formatMoney } from '@fyeka/domain/money';
-import { formatCode } from '@fyeka/domain/text';
 import { t } from 'i18next';
 
-import { joinDetails } from './orderText';
+import { formatOrderTitle, joinDetails } from './orderText';
 import { formatSettingValue } from './settingText';
 
 function getStoreReviewContext({ status, isOfficial }) {
@@ -34,7 +33,7 @@ export function formatActivityDetails({ action, input, subjectName, orderNumber,
   const receipt = input.receipt ?? input.bankReference;
   return joinDetails([
     subjectName,
-    orderNumber && t('orders.numberedTitle', { number: formatCode(orderNumber) }),
+    orderNumber && formatOrderTitle(orderNumber),
     shownAmount && formatMoney(shownAmount),
     receipt && t('orders.refunds.receipt', { receipt }),
     action === 'cancelParcel' ? t(`orders.cancelReason.${input.reason}`) : input.reason,

@@ -1,8 +1,7 @@
-import { getLocalTime, getStartOfDay } from '@fyeka/domain/time';
+import { getLocalTime } from '@fyeka/domain/time';
 import { t } from 'i18next';
 
-import { getServerTime } from './clock';
-import { formatDay } from './dates';
+import { formatDay, isToday } from './dates';
 import { resolveMediaUrl } from './mediaUrls';
 import { callServer } from './server';
 
@@ -56,6 +55,5 @@ export function getOtherParticipant(thread, uid) {
 
 /** The clock time of a `timestamp` today, or else its day. Both fit beside a message preview. */
 export function formatThreadTime(timestamp) {
-  const isToday = timestamp >= getStartOfDay(getServerTime());
-  return isToday ? getLocalTime(timestamp) : formatDay(timestamp);
+  return isToday(timestamp) ? getLocalTime(timestamp) : formatDay(timestamp);
 }

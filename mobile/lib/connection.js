@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@fyeka/domain/time';
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
@@ -5,7 +6,7 @@ import { AppState } from 'react-native';
 import { getRuntime } from './runtime';
 
 // Each ping costs mobile data. A failed request triggers one at once, so the interval can be long.
-const ONLINE_PING_INTERVAL_MS = 5 * 60_000;
+const ONLINE_PING_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** Tells TanStack Query whether our server is reachable and whether the app is in the foreground. */
 export function startConnectionMonitor() {

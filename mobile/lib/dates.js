@@ -1,16 +1,24 @@
 // Dates are shown in East Africa Time on a 24-hour clock, whatever the phone's time zone.
-import { DAY_MS, getLocalDate, getLocalTime, getStartOfDay } from '@fyeka/domain/time';
+import {
+  DAY_MS,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  getLocalTime,
+  getStartOfDay,
+} from '@fyeka/domain/time';
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { t } from 'i18next';
 
 import { getServerTime } from './clock';
 
-const DAYS_PER_WEEK = 7;
-
 /** A Date whose UTC fields hold the East Africa Time calendar date of `timestamp`. */
 function getCalendarDate(timestamp) {
   return new Date(getLocalDate(timestamp));
+}
+
+export function isToday(timestamp) {
+  return getLocalDate(timestamp) === getLocalDate(getServerTime());
 }
 
 /** "31 Mar 2027" */

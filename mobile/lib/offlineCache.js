@@ -1,3 +1,4 @@
+import { DAY_MS } from '@fyeka/domain/time';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 
@@ -6,7 +7,7 @@ import { deviceStorage } from './storage';
 
 /** Increase this when the shape of a persisted query's data changes. Older caches are discarded. */
 const CACHE_VERSION = '1';
-const MAX_AGE_MS = 14 * 24 * 60 * 60_000;
+const MAX_AGE_MS = 14 * DAY_MS;
 // Android cannot read an AsyncStorage value above 2 MB, and the cache is parsed before first paint.
 const MAX_CACHE_CHARACTERS = 400_000;
 

@@ -1,5 +1,6 @@
 import { formatMoney } from '@fyeka/domain/money';
 import { getOrderAmounts, hasReceipt } from '@fyeka/domain/orderAmounts';
+import { formatCode } from '@fyeka/domain/text';
 import { t } from 'i18next';
 
 export function formatLineTitle({ title, variantName }) {
@@ -38,4 +39,11 @@ export function listTotalRows(order, parcels) {
     value: formatMoney(amount),
     isStrong,
   }));
+}
+
+/** "Order 7KQ4-M2XD", or "Order" while `orderNumber` has not loaded. */
+export function formatOrderTitle(orderNumber) {
+  return orderNumber
+    ? t('orders.numberedTitle', { number: formatCode(orderNumber) })
+    : t('orders.detailTitle');
 }

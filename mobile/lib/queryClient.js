@@ -15,3 +15,8 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** Refetches the queries whose key starts with one of `queryKeys`. */
+export function invalidateQueryKeys(queryKeys) {
+  return Promise.all(queryKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+}

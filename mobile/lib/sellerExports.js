@@ -1,15 +1,10 @@
-import { ServerError } from './errors';
 import { callServer } from './server';
-import { shareFile } from './shareFile';
+import { shareExport } from './shareExport';
 
 /** Shares the file that the call `name` returns, and resolves to the rest of the response. */
 async function shareServerFile(name, input) {
   const { base64, ...result } = await callServer(name, input);
-  try {
-    await shareFile({ ...result, base64 });
-  } catch (error) {
-    throw new ServerError({ reason: 'documentNotShared' }, error);
-  }
+  await shareExport({ ...result, base64 });
   return result;
 }
 

@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@fyeka/domain/time';
 import { isClockSynced, syncClock } from './clock';
 import { getPersistOptions } from './offlineCache';
 import { queryClient } from './queryClient';
 import { callServer } from './server';
 
-const STALE_TIME_MS = 10 * 60_000;
+const STALE_TIME_MS = 10 * MINUTE_MS;
 
 export const SHOP_CONFIG_KEY = ['shopConfig'];
 

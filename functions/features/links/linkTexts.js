@@ -1,3 +1,5 @@
+import { RETURN_WINDOW_DAYS } from '@fyeka/domain/limits';
+
 export const LINK_TEXTS = {
   en: {
     languageName: 'English',
@@ -9,7 +11,7 @@ export const LINK_TEXTS = {
       title: 'This is no longer available',
       description: 'The link may be incomplete or out of date. See what else is on Fyeka.',
     },
-    productDescription: 'Delivered to your door, with a full refund within 7 days.',
+    productDescription: `Delivered to your door, with a full refund within ${RETURN_WINDOW_DAYS} days.`,
     describeWholesale: (minQty) => `Wholesale price, from ${minQty}. Delivered to your door.`,
     describeSlash: ({ firstName, cutAmount, floorPrice }) =>
       `Help ${firstName || 'a friend'} slash the price to ${floorPrice}. Your tap cuts ${cutAmount} and costs you nothing.`,
@@ -31,7 +33,7 @@ export const LINK_TEXTS = {
       title: 'Hii haipatikani tena',
       description: 'Huenda link haijakamilika au imepitwa na wakati. Tazama bidhaa nyingine Fyeka.',
     },
-    productDescription: 'Unaletewa ulipo, na unaweza kurudishiwa pesa yote ndani ya siku 7.',
+    productDescription: `Unaletewa ulipo, na unaweza kurudishiwa pesa yote ndani ya siku ${RETURN_WINDOW_DAYS}.`,
     describeWholesale: (minQty) => `Bei ya jumla huanza ${minQty}+. Unaletewa ulipo.`,
     describeSlash: ({ firstName, cutAmount, floorPrice }) =>
       `Msaidie ${firstName || 'rafiki'} kufyeka bei hadi ${floorPrice}. Ukigusa unafyeka ${cutAmount}, bila malipo.`,

@@ -23,12 +23,10 @@ export default function CodeForm({ challenge, action, onSuccess, onResent }) {
     action,
     onSuccess,
   });
-  const resendCode = useRequestCode({
-    onSuccess: (newChallenge) => {
-      form.reset();
-      onResent(newChallenge);
-      showToast(t('account.code.resent'));
-    },
+  const resendCode = useRequestCode((newChallenge) => {
+    form.reset();
+    onResent(newChallenge);
+    showToast(t('account.code.resent'));
   });
 
   return (

@@ -9,7 +9,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReferralStore } from '../../store/referralStore';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
-import TextField from '../ui/form/TextField';
+import CodeTextField from '../ui/form/CodeTextField';
 import ContactField from './ContactField';
 import OfflineNotice from './OfflineNotice';
 import PendingCodeNotice from './PendingCodeNotice';
@@ -32,13 +32,11 @@ export default function SignInForm({ signInMethods }) {
       <PendingCodeNotice />
       <ContactField form={form} kind={signInMethods.length === 1 ? signInMethods[0] : 'either'} />
       {isReferralVisible && (
-        <TextField
+        <CodeTextField
           control={form.control}
           name="referralCode"
           label={t('account.signIn.referralLabel')}
           hint={t('account.signIn.referralHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
           onSubmitEditing={form.submit}
         />
       )}

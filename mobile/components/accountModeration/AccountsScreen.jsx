@@ -1,10 +1,9 @@
 import { parseContact } from '@fyeka/domain/contact';
 import { MAX_NOTE_LENGTH } from '@fyeka/domain/limits';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAccountSearch } from '../../hooks/useOperator';
+import { useSearchText } from '../../hooks/useSearchText';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
 import PagedList from '../ui/PagedList';
@@ -26,8 +25,7 @@ function SearchState({ name }) {
 
 export default function AccountsScreen() {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
-  const text = useDebouncedValue(typedText.trim());
+  const { text, typedText, setTypedText } = useSearchText();
   const parsedContact = parseContact(text);
   const contact = parsedContact.reason ? null : parsedContact;
   const isIncomplete = text !== '' && !contact;

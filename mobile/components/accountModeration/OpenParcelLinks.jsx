@@ -1,10 +1,9 @@
 import { formatMoney } from '@fyeka/domain/money';
-import { formatCode } from '@fyeka/domain/text';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenParcels } from '../../hooks/useOperator';
-import { joinDetails } from '../../lib/orderText';
+import { formatOrderTitle, joinDetails } from '../../lib/orderText';
 import Column from '../ui/Column';
 import ListItem from '../ui/ListItem';
 import Notice from '../ui/Notice';
@@ -20,7 +19,7 @@ export default function OpenParcelLinks({ sellerId }) {
       {parcels.map(({ id, orderId, orderNumber, status, total }) => (
         <ListItem
           key={id}
-          title={t('orders.numberedTitle', { number: formatCode(orderNumber) })}
+          title={formatOrderTitle(orderNumber)}
           subtitle={joinDetails([t(`orders.status.${status}`), formatMoney(total)])}
           onPress={() => router.push(`/admin/order/${orderId}`)}
         />

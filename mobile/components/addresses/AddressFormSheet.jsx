@@ -11,11 +11,11 @@ import { useActionForm } from '../../hooks/useActionForm';
 import { useAddresses, useSaveAddress } from '../../hooks/useAddresses';
 import OfflineNotice from '../account/OfflineNotice';
 import RegionField from '../shop/RegionField';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
+import PhoneField from '../ui/form/PhoneField';
 import SelectField from '../ui/form/SelectField';
 import SwitchField from '../ui/form/SwitchField';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 
 const EMPTY_FIELDS = { label: '', region: '', district: '', street: '' };
 
@@ -48,14 +48,11 @@ export default function AddressFormSheet({ address, onSaved, onClose }) {
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t(address ? 'addresses.editTitle' : 'addresses.newTitle')}
-      isDirty={form.formState.isDirty}
+      submitLabel={t('addresses.save')}
       onClose={onClose}
-      footer={
-        <Button label={t('addresses.save')} loading={form.isSubmitting} onPress={form.submit} />
-      }
     >
       <OfflineNotice />
       <RegionField control={control} name="region" onChange={handleRegionChange} />
@@ -75,13 +72,7 @@ export default function AddressFormSheet({ address, onSaved, onClose }) {
         autoComplete="street-address"
         autoCapitalize="words"
       />
-      <TextField
-        control={control}
-        name="phone"
-        label={t('addresses.form.phone')}
-        inputMode="tel"
-        autoComplete="tel"
-      />
+      <PhoneField control={control} name="phone" label={t('addresses.form.phone')} />
       <TextField
         control={control}
         name="label"
@@ -92,6 +83,6 @@ export default function AddressFormSheet({ address, onSaved, onClose }) {
       {hasAddresses && !address && (
         <SwitchField control={control} name="isDefault" label={t('addresses.form.isDefault')} />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

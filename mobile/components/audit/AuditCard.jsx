@@ -26,7 +26,7 @@ function getOutcome({ findingCount, checkedAt }) {
 
 function AuditResult({ audit }) {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { findingCount, entryCount, checkedAt } = audit;
   const outcome = getOutcome(audit);
   const { icon, tone } = OUTCOME_STYLES[outcome];
@@ -37,9 +37,9 @@ function AuditResult({ audit }) {
         tone={tone}
         title={t(`audit.${outcome}`, { count: findingCount })}
         subtitle={t('audit.summary', { count: entryCount, checkedAt })}
-        onPress={findingCount > 0 ? () => setIsSheetVisible(true) : undefined}
+        onPress={findingCount > 0 ? () => setIsSheetOpen(true) : undefined}
       />
-      {isSheetVisible && <FindingsSheet audit={audit} onClose={() => setIsSheetVisible(false)} />}
+      {isSheetOpen && <FindingsSheet audit={audit} onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
 }
@@ -49,7 +49,12 @@ export default function AuditCard() {
   const query = useLiveDocument('audits', 'latest');
   const empty = (
     <Card>
-      <ListItem icon="time-outline" tone="neutral" title={t('audit.empty.title')} subtitle={t('audit.empty.message')} />
+      <ListItem
+        icon="time-outline"
+        tone="neutral"
+        title={t('audit.empty.title')}
+        subtitle={t('audit.empty.message')}
+      />
     </Card>
   );
   return (

@@ -12,7 +12,7 @@ import { getErrorMessage } from '../../lib/errors';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
-import TextField from '../ui/form/TextField';
+import CodeTextField from '../ui/form/CodeTextField';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
@@ -29,13 +29,11 @@ function VoucherForm({ subtotal }) {
   const submit = useRequireAccount(form.submit);
 
   return (
-    <TextField
+    <CodeTextField
       control={form.control}
       name="voucherCode"
       label={t('cart.voucher.label')}
       icon="ticket-outline"
-      autoCapitalize="characters"
-      autoCorrect={false}
       enterKeyHint="done"
       onSubmitEditing={submit}
       action={

@@ -5,8 +5,8 @@ import { useActionForm } from '../../hooks/useActionForm';
 import { useDeleteCategory, useSaveCategory } from '../../hooks/useCategoryActions';
 import Button from '../ui/Button';
 import { confirmAction } from '../ui/confirmAction';
+import FormSheet from '../ui/form/FormSheet';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 
 function getTitleKey({ id, parentId }) {
@@ -44,12 +44,11 @@ export default function CategorySheet({ category, onClose }) {
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t(getTitleKey(category))}
-      isDirty={form.formState.isDirty}
+      submitLabel={t('common.save')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} loading={form.isSubmitting} onPress={form.submit} />}
     >
       <TextField control={form.control} name="name" label={t('adminCategories.name')} />
       <TextField
@@ -67,6 +66,6 @@ export default function CategorySheet({ category, onClose }) {
           onPress={confirmDelete}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

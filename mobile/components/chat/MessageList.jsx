@@ -9,6 +9,7 @@ import { getOtherParticipant } from '../../lib/chat';
 import ReportSheet from '../reports/ReportSheet';
 import EmptyState from '../ui/EmptyState';
 import ListSkeleton from '../ui/ListSkeleton';
+import { loadNextPage } from '../ui/loadNextPage';
 import Notice from '../ui/Notice';
 import PagedListFooter from '../ui/PagedListFooter';
 import QueryView from '../ui/QueryView';
@@ -29,12 +30,6 @@ export default function MessageList({ thread, listRef }) {
   const safetyNotice = isStore ? (
     <Notice tone="success" icon="shield-checkmark-outline" message={t('chat.safety')} />
   ) : null;
-
-  function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  }
 
   const renderRow = ({ item: { message, isFirstOfDay } }) => (
     <MessageRow
@@ -75,7 +70,7 @@ export default function MessageList({ thread, listRef }) {
         data={query.data}
         renderItem={renderRow}
         ListFooterComponent={query.hasNextPage ? <PagedListFooter query={query} /> : safetyNotice}
-        onEndReached={loadOlderMessages}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={0.5}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}

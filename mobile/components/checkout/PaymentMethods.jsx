@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../lib/errors';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
-import TextField from '../ui/form/TextField';
+import PhoneField from '../ui/form/PhoneField';
 import OptionCard from '../ui/OptionCard';
 
 const METHOD_ICONS = {
@@ -35,13 +35,7 @@ export default function PaymentMethods({ options, selectedMethod, onSelect, cont
             onPress={() => onSelect(method)}
           />
           {method === 'mobile' && selectedMethod === 'mobile' && (
-            <TextField
-              control={control}
-              name="payerPhone"
-              label={t('checkout.payerPhone')}
-              inputMode="tel"
-              autoComplete="tel"
-            />
+            <PhoneField control={control} name="payerPhone" label={t('checkout.payerPhone')} />
           )}
           {problem?.reason === 'phoneRequired' && (
             <Button

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useOperatorDeals } from '../../hooks/useOperatorDeals';
@@ -13,7 +13,6 @@ const ILLUSTRATIONS = { flashSales: 'flash', vouchers: 'voucher' };
 
 export default function OperatorDealList({ type }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const params = useLocalSearchParams();
   const status = STATUSES.includes(params.status) ? params.status : STATUSES[0];
   const deals = useOperatorDeals(type, status);

@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import SlashRuleList from '../slash/SlashRuleList';
@@ -18,7 +18,6 @@ const TYPES = Object.keys(FORM_ROUTES);
 /** The route parameters `type` and `status` select the list, so that a form can open its result. */
 export default function OperatorDealsScreen() {
   const { t } = useTranslation();
-  const router = useRouter();
   const params = useLocalSearchParams();
   const type = TYPES.includes(params.type) ? params.type : TYPES[0];
 

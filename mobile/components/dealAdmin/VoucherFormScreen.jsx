@@ -10,8 +10,8 @@ import MoneyField from '../shop/MoneyField';
 import QuantityField from '../shop/QuantityField';
 import Card from '../ui/Card';
 import ChoiceField from '../ui/form/ChoiceField';
+import CodeTextField from '../ui/form/CodeTextField';
 import SwitchField from '../ui/form/SwitchField';
-import TextField from '../ui/form/TextField';
 import Header from '../ui/Header';
 import Screen from '../ui/Screen';
 import DealFormFooter from './DealFormFooter';
@@ -69,12 +69,7 @@ export default function VoucherFormScreen() {
       }
     >
       <Card gap="md">
-        <TextField
-          {...getFieldProps('code')}
-          hint={t('dealAdmin.vouchers.codeHint')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <CodeTextField {...getFieldProps('code')} hint={t('dealAdmin.vouchers.codeHint')} />
         <ChoiceField
           {...getFieldProps('kind')}
           options={VOUCHER_KINDS.map((value) => ({

@@ -1,6 +1,6 @@
 import { buildSchedule, findScheduleProblem, getDealStatus } from '@fyeka/domain/dealSchedule';
 import { getLocalDate, getLocalTime } from '@fyeka/domain/time';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -40,7 +40,6 @@ function findScheduleFieldProblem(schedule) {
  */
 export function useDealForm({ type, action, defaultTerms, toTerms = (terms) => terms, check }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const toInput = ({ schedule, ...terms }) => ({ ...toTerms(terms), ...parseSchedule(schedule) });
 
   const form = useActionForm({

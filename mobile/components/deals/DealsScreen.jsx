@@ -1,8 +1,8 @@
 import { findTopSale } from '@fyeka/domain/flashSales';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useDeals, useDealsByStatus, useLaterDeals, useRefreshDeals } from '../../hooks/useDeals';
+import { refreshDeals, useDeals, useDealsByStatus, useLaterDeals } from '../../hooks/useDeals';
 import SlashSection from '../slash/SlashSection';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
@@ -49,7 +49,6 @@ function UpcomingSection({ sales, laterSales }) {
 
 function NoFlashSales() {
   const { t } = useTranslation();
-  const router = useRouter();
   return (
     <EmptyState
       illustration="flash"
@@ -63,7 +62,6 @@ function NoFlashSales() {
 
 export default function DealsScreen() {
   const { t } = useTranslation();
-  const refreshDeals = useRefreshDeals();
   const deals = useDeals();
   const laterSales = useLaterDeals('upcomingSales', deals.firstPage?.upcomingCursor);
   const { liveDeals, scheduledDeals } = useDealsByStatus(deals.data?.concat(laterSales.data));

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,6 @@ import FlashSaleCard from './FlashSaleCard';
 /** The countdown is that of the first sale to end; a card that ends later shows its own end. */
 function FlashSaleStrip({ flashSales }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { liveDeals } = useDealsByStatus(flashSales);
   if (liveDeals.length === 0) return null;
 

@@ -1,10 +1,7 @@
-import { getLocalDate, getLocalTime, getStartOfDay } from '@fyeka/domain/time';
+import { getLocalTime, getStartOfDay } from '@fyeka/domain/time';
 import { t } from 'i18next';
 
-import { getServerTime } from '../../lib/clock';
-import { formatDate, formatDateTime } from '../../lib/dates';
-
-const isToday = (timestamp) => getLocalDate(timestamp) === getLocalDate(getServerTime());
+import { formatDate, formatDateTime, isToday } from '../../lib/dates';
 
 /** "18:00" today, otherwise "31 Mar, 18:00". */
 export function formatDealTime(timestamp) {

@@ -1,7 +1,6 @@
 import { COMMISSION_PERCENT } from '@fyeka/domain/commission';
-import { RETURN_WINDOW_MS } from '@fyeka/domain/limits';
+import { RETURN_WINDOW_DAYS } from '@fyeka/domain/limits';
 import { MIN_PAYOUT_AMOUNT } from '@fyeka/domain/payouts';
-import { DAY_MS } from '@fyeka/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import ListItem from '../ui/ListItem';
@@ -15,7 +14,7 @@ const TERMS = [
 ];
 const FIGURES = {
   percent: COMMISSION_PERCENT,
-  days: RETURN_WINDOW_MS / DAY_MS,
+  days: RETURN_WINDOW_DAYS,
   minimum: MIN_PAYOUT_AMOUNT,
 };
 

@@ -9,9 +9,7 @@ import { showToast } from '../ui/showToast';
 
 function MarkDeliveredButton({ parcel, ...props }) {
   const { t } = useTranslation();
-  const markDelivered = useMarkDelivered({
-    onSuccess: () => showToast(t('fulfilment.deliver.done')),
-  });
+  const markDelivered = useMarkDelivered(() => showToast(t('fulfilment.deliver.done')));
 
   async function handlePress() {
     const isConfirmed = await confirmAction({

@@ -3,8 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useRefreshParcels, useSellerParcels } from '../../hooks/useFulfilment';
+import { refreshParcels, useSellerParcels } from '../../hooks/useFulfilment';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useSelection } from '../../hooks/useSelection';
 import { PARCEL_QUEUES } from '../../lib/fulfilment';
 import Button from '../ui/Button';
@@ -39,12 +39,10 @@ export default function SellerOrdersScreen() {
   const { t } = useTranslation();
   const { queue } = useLocalSearchParams();
   const status = PARCEL_QUEUES.includes(queue) ? queue : 'confirmed';
-  const [inputText, setInputText] = useState('');
-  const searchText = useDebouncedValue(inputText.trim());
+  const { text: searchText, typedText, setTypedText } = useSearchText();
   const [parcelsToShip, setParcelsToShip] = useState(null);
   const selection = useSelection(MAX_PARCELS_PER_SHIPMENT);
   const query = useSellerParcels({ status, searchText, isSelecting: selection.isActive });
-  const refreshParcels = useRefreshParcels();
 
   const isSearching = searchText !== '';
   const parcels = query.data ?? [];
@@ -70,8 +68,8 @@ export default function SellerOrdersScreen() {
       >
         {!selection.isActive && (
           <SearchField
-            value={inputText}
-            onChangeText={setInputText}
+            value={typedText}
+            onChangeText={setTypedText}
             placeholder={t('fulfilment.search')}
             autoCapitalize="characters"
             maxLength={MAX_REFERENCE_LENGTH}

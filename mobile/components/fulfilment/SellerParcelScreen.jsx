@@ -1,21 +1,18 @@
 import { isAwaitingDelivery } from '@fyeka/domain/fulfilment';
-import { getCancelReasons } from '@fyeka/domain/orderStatus';
-import { formatCode } from '@fyeka/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { buildPackingSlip } from '../../lib/documents/packingSlip';
+import { formatOrderTitle } from '../../lib/orderText';
 import OfflineNotice from '../account/OfflineNotice';
 import MessageBuyerButton from '../chat/MessageBuyerButton';
-import CancelParcelSheet from '../orders/CancelParcelSheet';
+import CancelParcelButton from '../orders/CancelParcelButton';
 import DeliveryCard from '../orders/DeliveryCard';
 import OrderLineRow from '../orders/OrderLineRow';
 import ParcelTimeline from '../orders/ParcelTimeline';
 import ShareDocumentButton from '../orders/ShareDocumentButton';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Header from '../ui/Header';
 import Notice from '../ui/Notice';
@@ -47,8 +44,6 @@ function PaymentNotice({ parcel }) {
 
 function ParcelDetail({ parcel }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const [isCancelling, setIsCancelling] = useState(false);
   const { address, status } = parcel;
   return (
     <>
@@ -80,32 +75,17 @@ function ParcelDetail({ parcel }) {
         <ParcelTimeline parcel={parcel} />
       </Card>
       {status !== 'cancelled' && <EarningsCard parcel={parcel} />}
-      {getCancelReasons(parcel).length > 0 && (
-        <Button
-          variant="danger"
-          label={t(status === 'shipped' ? 'fulfilment.close.title' : 'fulfilment.cancel.title')}
-          disabled={!isOnline}
-          onPress={() => setIsCancelling(true)}
-        />
-      )}
-      <CancelParcelSheet
-        parcel={parcel}
-        visible={isCancelling}
-        onClose={() => setIsCancelling(false)}
-      />
+      <CancelParcelButton parcel={parcel} />
     </>
   );
 }
 
 export default function SellerParcelScreen() {
-  const { t } = useTranslation();
   const { id } = useLocalSearchParams();
   const query = useLiveDocument('parcels', id);
   const [parcelsToShip, setParcelsToShip] = useState(null);
   const parcel = query.data;
-  const title = parcel
-    ? t('orders.numberedTitle', { number: formatCode(parcel.orderNumber) })
-    : t('orders.detailTitle');
+  const title = formatOrderTitle(parcel?.orderNumber);
 
   return (
     <Screen

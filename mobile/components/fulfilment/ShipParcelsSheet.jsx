@@ -7,6 +7,7 @@ import { useActionForm } from '../../hooks/useActionForm';
 import { useShipParcels } from '../../hooks/useFulfilment';
 import { useCarrierStore } from '../../store/carrierStore';
 import Button from '../ui/Button';
+import CodeTextField from '../ui/form/CodeTextField';
 import TextField from '../ui/form/TextField';
 import Notice from '../ui/Notice';
 import Sheet from '../ui/Sheet';
@@ -24,13 +25,7 @@ function ShipmentFields({ control, hasWaybill }) {
         autoCapitalize="words"
       />
       {hasWaybill && (
-        <TextField
-          control={control}
-          name="waybill"
-          label={t('fulfilment.ship.waybill')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <CodeTextField control={control} name="waybill" label={t('fulfilment.ship.waybill')} />
       )}
     </>
   );

@@ -2,7 +2,7 @@ import { COMMISSION_PERCENT } from '@fyeka/domain/commission';
 import {
   BANK_TRANSFER_TIMEOUT_MS,
   CASH_ON_DELIVERY_LIMIT,
-  RETURN_WINDOW_MS,
+  RETURN_WINDOW_DAYS,
 } from '@fyeka/domain/limits';
 import { MIN_PAYOUT_AMOUNT } from '@fyeka/domain/payouts';
 import { MAX_RETURN_PHOTOS } from '@fyeka/domain/returnRequest';
@@ -12,7 +12,7 @@ import {
   SLASH_DURATION_MS,
   SLASH_PURCHASE_WINDOW_MS,
 } from '@fyeka/domain/slash';
-import { DAY_MS, HOUR_MS } from '@fyeka/domain/time';
+import { HOUR_MS } from '@fyeka/domain/time';
 
 import { formatSettingValue } from '../../lib/settingText';
 
@@ -26,7 +26,7 @@ export function getHelpFigures(settings) {
     maxCampaigns: MAX_ACTIVE_CAMPAIGNS,
     transferHours: BANK_TRANSFER_TIMEOUT_MS / HOUR_MS,
     cashLimit: CASH_ON_DELIVERY_LIMIT,
-    returnDays: RETURN_WINDOW_MS / DAY_MS,
+    returnDays: RETURN_WINDOW_DAYS,
     maxPhotos: MAX_RETURN_PHOTOS,
     responseDays: SELLER_RESPONSE_DAYS,
     appealDays: APPEAL_PERIOD_DAYS,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import CategoryField from '../categories/CategoryField';
 import Card from '../ui/Card';
+import CodeTextField from '../ui/form/CodeTextField';
 import TextField from '../ui/form/TextField';
 
 export default function DetailFields({ control }) {
@@ -26,13 +27,11 @@ export default function DetailFields({ control }) {
         name="description"
         label={t('listings.editor.description')}
       />
-      <TextField
+      <CodeTextField
         control={control}
         name="sku"
         label={t('listings.editor.sku')}
         hint={t('listings.editor.skuHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
       />
     </Card>
   );

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useModerateListing } from '../../hooks/useListings';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 
@@ -21,19 +20,12 @@ export default function HideListingSheet({ listing, onClose }) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('listings.moderation.title')}
-      isDirty={form.formState.isDirty}
+      submitVariant="danger"
+      submitLabel={t('listings.moderation.hide')}
       onClose={onClose}
-      footer={
-        <Button
-          variant="danger"
-          label={t('listings.moderation.hide')}
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <Text color="secondary">{listing.title}</Text>
       <TextField
@@ -43,6 +35,6 @@ export default function HideListingSheet({ listing, onClose }) {
         label={t('listings.moderation.reason')}
         hint={t('listings.moderation.reasonHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -6,47 +6,34 @@ import MoneyField from '../shop/MoneyField';
 import QuantityField from '../shop/QuantityField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Divider from '../ui/Divider';
 import SelectField from '../ui/form/SelectField';
 import SwitchField from '../ui/form/SwitchField';
-import IconButton from '../ui/IconButton';
-import Row from '../ui/Row';
-import Text from '../ui/Text';
+import RemovableFieldRow from './RemovableFieldRow';
 
 function TierRow({ control, index, onRemove }) {
   const { t } = useTranslation();
   const title = t('listings.tiers.title', { position: index + 1 });
   return (
-    <Column role="group" aria-label={title}>
-      <Divider />
-      <Row justify="space-between">
-        <Text variant="bodyStrong" color="success">
-          {title}
-        </Text>
-        <IconButton
-          icon="close"
-          color="secondary"
-          label={t('listings.tiers.remove')}
-          onPress={onRemove}
-        />
-      </Row>
-      <Row align="flex-start">
-        <QuantityField
-          flex
-          control={control}
-          name={`wholesaleTiers.${index}.minQty`}
-          label={t('listings.tiers.minQty')}
-        />
-        <MoneyField
-          flex
-          prefix={null}
-          control={control}
-          name={`wholesaleTiers.${index}.unitPrice`}
-          label={t('listings.tiers.unitPrice')}
-        />
-      </Row>
-    </Column>
+    <RemovableFieldRow
+      title={title}
+      color="success"
+      removeLabel={t('listings.tiers.remove')}
+      onRemove={onRemove}
+    >
+      <QuantityField
+        flex
+        control={control}
+        name={`wholesaleTiers.${index}.minQty`}
+        label={t('listings.tiers.minQty')}
+      />
+      <MoneyField
+        flex
+        prefix={null}
+        control={control}
+        name={`wholesaleTiers.${index}.unitPrice`}
+        label={t('listings.tiers.unitPrice')}
+      />
+    </RemovableFieldRow>
   );
 }
 

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useStoreListings } from '../../hooks/useListings';
+import { useSearchText } from '../../hooks/useSearchText';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
@@ -57,8 +57,7 @@ export default function SellerListingsScreen() {
   const { storeId } = useAccount().profile;
   const params = useLocalSearchParams();
   const filter = LISTING_FILTERS.includes(params.filter) ? params.filter : 'all';
-  const [typedText, setTypedText] = useState('');
-  const text = useDebouncedValue(typedText.trim());
+  const { text, typedText, setTypedText } = useSearchText();
   const listings = useStoreListings({ storeId, text, filter });
   const [stockListing, setStockListing] = useState(null);
   const isFiltered = text !== '' || filter !== 'all';

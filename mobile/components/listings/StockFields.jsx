@@ -7,15 +7,13 @@ import { reportError } from '../../lib/errors';
 import QuantityField from '../shop/QuantityField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import Column from '../ui/Column';
-import Divider from '../ui/Divider';
 import Field from '../ui/form/Field';
 import TextField from '../ui/form/TextField';
-import IconButton from '../ui/IconButton';
 import Notice from '../ui/Notice';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import { formatStock } from './formatStock';
+import RemovableFieldRow from './RemovableFieldRow';
 import StockSheet from './StockSheet';
 
 function VariantRow({ control, index, storedVariant, onRemove }) {
@@ -29,38 +27,29 @@ function VariantRow({ control, index, storedVariant, onRemove }) {
   }
 
   return (
-    <Column role="group" aria-label={title}>
-      <Divider />
-      <Row justify="space-between">
-        <Text variant="bodyStrong" color="brand">
-          {title}
-        </Text>
-        <IconButton
-          icon="close"
-          color="secondary"
-          label={t('listings.variants.remove')}
-          onPress={removeIfEmpty}
-        />
-      </Row>
-      <Row align="flex-start">
-        <TextField
+    <RemovableFieldRow
+      title={title}
+      color="brand"
+      removeLabel={t('listings.variants.remove')}
+      onRemove={removeIfEmpty}
+    >
+      <TextField
+        flex
+        control={control}
+        name={`variants.${index}.name`}
+        label={t('listings.variants.name')}
+        placeholder={t('listings.variants.namePlaceholder')}
+        hint={storedVariant && formatStock(t, storedVariant)}
+      />
+      {!storedVariant && (
+        <QuantityField
           flex
           control={control}
-          name={`variants.${index}.name`}
-          label={t('listings.variants.name')}
-          placeholder={t('listings.variants.namePlaceholder')}
-          hint={storedVariant && formatStock(t, storedVariant)}
+          name={`variants.${index}.stock`}
+          label={t('listings.editor.stock')}
         />
-        {!storedVariant && (
-          <QuantityField
-            flex
-            control={control}
-            name={`variants.${index}.stock`}
-            label={t('listings.editor.stock')}
-          />
-        )}
-      </Row>
-    </Column>
+      )}
+    </RemovableFieldRow>
   );
 }
 

@@ -7,9 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useAdjustStock } from '../../hooks/useListings';
 import QuantityField from '../shop/QuantityField';
-import Button from '../ui/Button';
 import ChoiceField from '../ui/form/ChoiceField';
-import Sheet from '../ui/Sheet';
+import FormSheet from '../ui/form/FormSheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 import { formatStock } from './formatStock';
@@ -77,18 +76,12 @@ export default function StockSheet({ listing, onClose }) {
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('listings.stock.change')}
       isDirty={changes.some(({ difference }) => difference !== null)}
+      submitLabel={t(`listings.stock.submit.${direction}`)}
       onClose={onClose}
-      footer={
-        <Button
-          label={t(`listings.stock.submit.${direction}`)}
-          loading={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
     >
       <Text color="secondary">{listing.title}</Text>
       <ChoiceField
@@ -110,6 +103,6 @@ export default function StockSheet({ listing, onClose }) {
           hint={getHint(holder, changes[index])}
         />
       ))}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,10 +1,10 @@
-import { formatCode } from '@fyeka/domain/text';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOperatorOrder } from '../../hooks/useOperator';
+import { formatOrderTitle } from '../../lib/orderText';
 import OfflineNotice from '../account/OfflineNotice';
 import CallBuyerButton from '../fulfilment/CallBuyerButton';
 import DeliveryCard from '../orders/DeliveryCard';
@@ -63,9 +63,7 @@ export default function AdminOrderScreen() {
   const [isRecordingTransfer, setIsRecordingTransfer] = useState(false);
   const query = useOperatorOrder(id);
   const order = query.data?.order;
-  const title = order
-    ? t('orders.numberedTitle', { number: formatCode(order.number) })
-    : t('orders.detailTitle');
+  const title = formatOrderTitle(order?.number);
 
   const transferButton = order?.paymentMethod === 'bank' && (
     <Button

@@ -1,17 +1,11 @@
-import { getCancelReasons } from '@fyeka/domain/orderStatus';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { joinDetails } from '../../lib/orderText';
-import { formatReturnSummary } from '../../lib/returnText';
-import CancelParcelSheet from '../orders/CancelParcelSheet';
+import CancelParcelButton from '../orders/CancelParcelButton';
 import OrderLineRow from '../orders/OrderLineRow';
 import OrderStatusPill from '../orders/OrderStatusPill';
 import ParcelTimeline from '../orders/ParcelTimeline';
-import { RETURN_STATUS_STYLES } from '../returns/statusStyles';
-import Button from '../ui/Button';
+import ReturnRow from '../returns/ReturnRow';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Divider from '../ui/Divider';
@@ -21,8 +15,6 @@ import Text from '../ui/Text';
 
 export default function AdminParcelCard({ parcel, returns }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const [isCancelling, setIsCancelling] = useState(false);
   const { storeId, storeName, status } = parcel;
 
   return (
@@ -40,11 +32,9 @@ export default function AdminParcelCard({ parcel, returns }) {
       <Divider />
       <Column>
         {returns.map((returnRequest) => (
-          <ListItem
+          <ReturnRow
             key={returnRequest.id}
-            {...RETURN_STATUS_STYLES[returnRequest.status]}
-            title={joinDetails([t('returns.title'), t(`returns.status.${returnRequest.status}`)])}
-            subtitle={formatReturnSummary(returnRequest)}
+            returnRequest={returnRequest}
             onPress={() => router.push(`/admin/return/${returnRequest.id}`)}
           />
         ))}
@@ -54,20 +44,7 @@ export default function AdminParcelCard({ parcel, returns }) {
           onPress={() => router.push(`/admin/store/${storeId}`)}
         />
       </Column>
-      {getCancelReasons(parcel).length > 0 && (
-        <Button
-          variant="danger"
-          size="small"
-          label={t(status === 'shipped' ? 'fulfilment.close.title' : 'fulfilment.cancel.title')}
-          disabled={!isOnline}
-          onPress={() => setIsCancelling(true)}
-        />
-      )}
-      <CancelParcelSheet
-        parcel={parcel}
-        visible={isCancelling}
-        onClose={() => setIsCancelling(false)}
-      />
+      <CancelParcelButton parcel={parcel} size="small" />
     </Card>
   );
 }

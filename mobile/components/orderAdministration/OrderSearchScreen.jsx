@@ -1,10 +1,9 @@
 import { MAX_NOTE_LENGTH } from '@fyeka/domain/limits';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOrderSearch } from '../../hooks/useOperator';
+import { useSearchText } from '../../hooks/useSearchText';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
 import PagedList from '../ui/PagedList';
@@ -16,8 +15,7 @@ import OrderResultCard from './OrderResultCard';
 export default function OrderSearchScreen() {
   const { t } = useTranslation();
   const { text: initialText = '' } = useLocalSearchParams();
-  const [typedText, setTypedText] = useState(String(initialText));
-  const text = useDebouncedValue(typedText.trim());
+  const { text, typedText, setTypedText } = useSearchText(String(initialText));
   const query = useOrderSearch(text);
   const emptyKey = text ? 'adminOrders.noMatch' : 'adminOrders.empty';
   const hasRecentOrders = text === '' && query.data?.length > 0;

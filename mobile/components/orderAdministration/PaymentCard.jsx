@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDateTime } from '../../lib/dates';
 import { joinDetails } from '../../lib/orderText';
 import Card from '../ui/Card';
-import Column from '../ui/Column';
-import CopyButton from '../ui/CopyButton';
+import CopyRow from '../ui/CopyRow';
 import Divider from '../ui/Divider';
 import Pill from '../ui/Pill';
 import Row from '../ui/Row';
@@ -20,19 +19,7 @@ const PAYMENT_TONES = {
 };
 
 function ReferenceRow({ label, reference }) {
-  return (
-    <Row>
-      <Column flex>
-        <Text variant="caption" color="secondary">
-          {label}
-        </Text>
-        <Text selectable variant="bodyStrong">
-          {reference}
-        </Text>
-      </Column>
-      <CopyButton value={reference} name={label} />
-    </Row>
-  );
+  return <CopyRow variant="bodyStrong" label={label} value={reference} copyValue={reference} />;
 }
 
 export default function PaymentCard({ payment }) {

@@ -10,7 +10,7 @@ import { showToast } from '../ui/showToast';
 export default function CancelOrderButton({ order, parcels }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const cancelOrder = useCancelOrder({ onSuccess: () => showToast(t('orders.cancel.done')) });
+  const cancelOrder = useCancelOrder(() => showToast(t('orders.cancel.done')));
   const prepaidParcels = parcels.filter(({ status, isCash }) => status === 'confirmed' && !isCash);
   const refundAmount = sumBy(prepaidParcels, (parcel) => parcel.total);
 

@@ -9,9 +9,7 @@ import { showToast } from '../ui/showToast';
 export default function ConfirmReceivedButton({ parcel }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const confirmReceived = useConfirmReceived({
-    onSuccess: () => showToast(t('orders.received.done')),
-  });
+  const confirmReceived = useConfirmReceived(() => showToast(t('orders.received.done')));
 
   async function handlePress() {
     const isConfirmed = await confirmAction({

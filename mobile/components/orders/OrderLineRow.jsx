@@ -1,4 +1,5 @@
 import { formatMoney, formatNumber } from '@fyeka/domain/money';
+import { getLineValue } from '@fyeka/domain/quote';
 import { useTranslation } from 'react-i18next';
 
 import { SIZES } from '../../constants/theme';
@@ -30,7 +31,7 @@ export default function OrderLineRow({ line, onPress }) {
           <Text variant="caption" color="secondary">
             {details}
           </Text>
-          <Text variant="bodyStrong">{formatMoney(line.unitPrice * line.qty)}</Text>
+          <Text variant="bodyStrong">{formatMoney(getLineValue(line))}</Text>
         </Row>
       </Column>
     </Row>

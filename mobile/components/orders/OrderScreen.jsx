@@ -1,10 +1,10 @@
 import { hasReceipt } from '@fyeka/domain/orderAmounts';
 import { canCancelOrder } from '@fyeka/domain/orderStatus';
-import { formatCode } from '@fyeka/domain/text';
 import { useTranslation } from 'react-i18next';
 
 import { useOrderDetail } from '../../hooks/useOrders';
 import { buildReceipt } from '../../lib/documents/receipt';
+import { formatOrderTitle } from '../../lib/orderText';
 import OfflineNotice from '../account/OfflineNotice';
 import ReorderButton from '../quickOrder/ReorderButton';
 import Header from '../ui/Header';
@@ -54,12 +54,9 @@ function OrderDetail({ order, parcels, refunds }) {
 }
 
 export default function OrderScreen({ orderId }) {
-  const { t } = useTranslation();
   const query = useOrderDetail(orderId);
   const order = query.data?.order;
-  const title = order
-    ? t('orders.numberedTitle', { number: formatCode(order.number) })
-    : t('orders.detailTitle');
+  const title = formatOrderTitle(order?.number);
 
   return (
     <Screen

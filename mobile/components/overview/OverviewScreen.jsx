@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useOverview } from '../../hooks/useOperator';
-import { useRefreshQueueLengths } from '../../hooks/useQueues';
+import { refreshQueueLengths } from '../../hooks/useQueues';
 import OfflineNotice from '../account/OfflineNotice';
 import AuditCard from '../audit/AuditCard';
 import QueueList from '../queues/QueueList';
@@ -20,7 +20,6 @@ import SplitPanel from './SplitPanel';
 export default function OverviewScreen() {
   const { t } = useTranslation();
   const query = useOverview();
-  const refreshQueueLengths = useRefreshQueueLengths();
   const searchButton = (
     <IconButton
       icon="search"

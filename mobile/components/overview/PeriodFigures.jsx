@@ -1,5 +1,6 @@
 import { sumBy } from '@fyeka/domain/collections';
 import { formatMoney, formatNumber } from '@fyeka/domain/money';
+import { DAYS_PER_WEEK } from '@fyeka/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,8 +9,6 @@ import Row from '../ui/Row';
 import StatCard from '../ui/StatCard';
 import DailyChartCard from './DailyChartCard';
 import SplitPanel from './SplitPanel';
-
-const DAYS_PER_WEEK = 7;
 
 function IncomeCards({ days }) {
   const { t } = useTranslation();

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useFailPayout } from '../../hooks/usePayouts';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
 import TextField from '../ui/form/TextField';
 import Notice from '../ui/Notice';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 
 export default function FailPayoutSheet({ payout, onClose, onRecorded }) {
@@ -25,14 +24,18 @@ export default function FailPayoutSheet({ payout, onClose, onRecorded }) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('queues.payouts.failure.title')}
-      isDirty={form.formState.isDirty}
+      submitVariant="danger"
+      submitLabel={t('queues.payouts.failure.submit')}
       onClose={onClose}
-      footer={<Button variant="danger" label={t('queues.payouts.failure.submit')} onPress={form.submit} />}
     >
-      <Notice tone="waiting" icon="warning-outline" message={t('queues.payouts.failure.warning', { amount })} />
+      <Notice
+        tone="waiting"
+        icon="warning-outline"
+        message={t('queues.payouts.failure.warning', { amount })}
+      />
       <TextField
         multiline
         control={form.control}
@@ -40,6 +43,6 @@ export default function FailPayoutSheet({ payout, onClose, onRecorded }) {
         label={t('queues.payouts.failure.note')}
         hint={t('queues.payouts.failure.noteHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -16,7 +16,7 @@ import PayoutRequestSheet from './PayoutRequestSheet';
 export default function PayoutCard({ balance, store = null }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isRefused, setIsRefused] = useState(false);
   const amount = getPayableAmount(balance);
   const heldAmount = balance.available - amount;
@@ -26,7 +26,7 @@ export default function PayoutCard({ balance, store = null }) {
 
   function startRequest() {
     setIsRefused(isBelowMinimum);
-    setIsSheetVisible(!isBelowMinimum);
+    setIsSheetOpen(!isBelowMinimum);
   }
 
   return (
@@ -35,14 +35,19 @@ export default function PayoutCard({ balance, store = null }) {
         <Notice tone="waiting" icon="time-outline" message={getErrorMessage(problem)} />
       ) : (
         <Card>
-          {isBelowMinimum && <ProgressBar value={amount} max={MIN_PAYOUT_AMOUNT} label={minimumText} />}
+          {isBelowMinimum && (
+            <ProgressBar value={amount} max={MIN_PAYOUT_AMOUNT} label={minimumText} />
+          )}
           {isBelowMinimum && isRefused ? (
             <Notice tone="danger" icon="alert-circle-outline" message={getErrorMessage(problem)} />
           ) : (
             <Text variant="caption" color="secondary">
               {isBelowMinimum
                 ? minimumText
-                : t(heldAmount > 0 ? 'payouts.readyInPart' : 'payouts.ready', { amount, heldAmount })}
+                : t(heldAmount > 0 ? 'payouts.readyInPart' : 'payouts.ready', {
+                    amount,
+                    heldAmount,
+                  })}
             </Text>
           )}
           <OfflineNotice />
@@ -55,11 +60,11 @@ export default function PayoutCard({ balance, store = null }) {
           />
         </Card>
       )}
-      {isSheetVisible && (
+      {isSheetOpen && (
         <PayoutRequestSheet
           payoutRole={store ? 'seller' : 'earner'}
           amount={amount || balance.requested}
-          onClose={() => setIsSheetVisible(false)}
+          onClose={() => setIsSheetOpen(false)}
         />
       )}
     </>

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useRequestPayout } from '../../hooks/usePayouts';
-import Button from '../ui/Button';
-import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
+import FormSheet from '../ui/form/FormSheet';
+import PhoneField from '../ui/form/PhoneField';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 
@@ -27,22 +26,19 @@ export default function PayoutRequestSheet({ payoutRole, amount, onClose }) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('payouts.request.title')}
-      isDirty={form.formState.isDirty}
+      submitLabel={t('payouts.request.submit', { amount })}
       onClose={onClose}
-      footer={<Button label={t('payouts.request.submit', { amount })} onPress={form.submit} />}
     >
       <Text color="secondary">{t('payouts.request.message')}</Text>
-      <TextField
+      <PhoneField
         control={form.control}
         name="mobileNumber"
         label={t('queues.settle.mobileNumber')}
         hint={t('payouts.request.numberHint')}
-        inputMode="tel"
-        autoComplete="tel"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

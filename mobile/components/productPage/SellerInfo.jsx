@@ -1,6 +1,5 @@
 import { getDeliveryFee } from '@fyeka/domain/delivery';
-import { RETURN_WINDOW_MS } from '@fyeka/domain/limits';
-import { DAY_MS } from '@fyeka/domain/time';
+import { RETURN_WINDOW_DAYS } from '@fyeka/domain/limits';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -52,10 +51,7 @@ export default function SellerInfo({ store }) {
           })}
         />
       )}
-      <TermRow
-        icon="refresh-outline"
-        text={t('product.guarantee', { days: RETURN_WINDOW_MS / DAY_MS })}
-      />
+      <TermRow icon="refresh-outline" text={t('product.guarantee', { days: RETURN_WINDOW_DAYS })} />
     </Column>
   );
 }

@@ -1,11 +1,10 @@
 import { formatMoney } from '@fyeka/domain/money';
 import { MAX_SEARCH_TEXT_LENGTH } from '@fyeka/domain/search';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SIZES } from '../../constants/theme';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useProductSearch } from '../../hooks/useProductSearch';
+import { useSearchText } from '../../hooks/useSearchText';
 import ProductPicture from '../shop/ProductPicture';
 import EmptyState from '../ui/EmptyState';
 import ListItem from '../ui/ListItem';
@@ -15,8 +14,7 @@ import Sheet from '../ui/Sheet';
 
 export default function ProductPickerSheet({ visible, onSelect, onClose }) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
-  const text = useDebouncedValue(typedText.trim());
+  const { text, typedText, setTypedText } = useSearchText();
   const results = useProductSearch({ text }, { enabled: visible });
 
   const renderProduct = ({ item }) => (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRefreshQueueLengths } from '../../hooks/useQueues';
+import { refreshQueueLengths } from '../../hooks/useQueues';
 import OfflineNotice from '../account/OfflineNotice';
 import Header from '../ui/Header';
 import Screen from '../ui/Screen';
@@ -8,9 +8,8 @@ import QueueList from './QueueList';
 
 export default function QueuesScreen() {
   const { t } = useTranslation();
-  const refreshLengths = useRefreshQueueLengths();
   return (
-    <Screen header={<Header large title={t('tabs.queues')} />} onRefresh={refreshLengths}>
+    <Screen header={<Header large title={t('tabs.queues')} />} onRefresh={refreshQueueLengths}>
       <OfflineNotice />
       <QueueList />
     </Screen>

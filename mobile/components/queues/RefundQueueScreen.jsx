@@ -1,9 +1,8 @@
-import { formatCode } from '@fyeka/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatTimeAgo } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { formatOrderTitle, joinDetails } from '../../lib/orderText';
 import { formatRefundDestination } from '../../lib/returnText';
 import QueueCard from './QueueCard';
 import QueueScreen from './QueueScreen';
@@ -21,10 +20,7 @@ export default function RefundQueueScreen() {
       amount={refund.amount}
       details={[
         formatRefundDestination(refund),
-        joinDetails([
-          t('orders.numberedTitle', { number: formatCode(refund.orderNumber) }),
-          formatTimeAgo(refund.createdAt),
-        ]),
+        joinDetails([formatOrderTitle(refund.orderNumber), formatTimeAgo(refund.createdAt)]),
       ]}
       actionLabel={t('queues.refunds.action')}
       onAction={() => setSelectedRefund(refund)}

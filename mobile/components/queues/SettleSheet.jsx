@@ -6,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import OfflineNotice from '../account/OfflineNotice';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import CopyButton from '../ui/CopyButton';
-import TextField from '../ui/form/TextField';
+import CodeTextField from '../ui/form/CodeTextField';
+import FormSheet from '../ui/form/FormSheet';
 import ListItem from '../ui/ListItem';
 import Notice from '../ui/Notice';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 
@@ -49,18 +48,13 @@ export default function SettleSheet({
   const isSettled = Boolean(settledReceipt) && !form.isSubmitting;
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={title}
       isDirty={form.formState.isDirty && !isSettled}
+      submitLabel={t('queues.settle.submit', { amount })}
+      isSubmitDisabled={disabled || isSettled || !isOnline}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('queues.settle.submit', { amount })}
-          disabled={disabled || isSettled || !isOnline}
-          onPress={form.submit}
-        />
-      }
     >
       <OfflineNotice />
       {isSettled ? (
@@ -92,14 +86,12 @@ export default function SettleSheet({
         ) : null}
       </Card>
       {children}
-      <TextField
+      <CodeTextField
         control={form.control}
         name="receipt"
         label={t('queues.settle.receipt')}
         hint={t('queues.settle.receiptHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { formatCode, normalizeCode } from '@fyeka/domain/text';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchText } from '../../hooks/useSearchText';
 import { useTransferSearch } from '../../hooks/useSettlements';
 import { STATUS_TONES } from '../orders/statusTones';
 import EmptyState from '../ui/EmptyState';
@@ -13,9 +13,9 @@ import TransferSheet from './TransferSheet';
 
 export default function TransferQueueScreen() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const { text, typedText, setTypedText } = useSearchText();
   const [selectedOrder, setSelectedOrder] = useState(null);
-  const numberPrefix = useDebouncedValue(normalizeCode(searchText));
+  const numberPrefix = normalizeCode(text);
   const searchProps = {
     query: useTransferSearch(numberPrefix),
     empty: (
@@ -49,8 +49,8 @@ export default function TransferQueueScreen() {
       name="transfers"
       toolbar={
         <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
+          value={typedText}
+          onChangeText={setTypedText}
           placeholder={t('queues.transfers.search')}
         />
       }

@@ -14,7 +14,8 @@ import OfflineNotice from '../account/OfflineNotice';
 import MoneyField from '../shop/MoneyField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import TextField from '../ui/form/TextField';
+import CodeTextField from '../ui/form/CodeTextField';
+import FormSheet from '../ui/form/FormSheet';
 import ListItem from '../ui/ListItem';
 import Notice from '../ui/Notice';
 import Sheet from '../ui/Sheet';
@@ -65,19 +66,13 @@ export default function TransferSheet({ order, onClose }) {
   }
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('queues.transfers.action')}
-      isDirty={form.formState.isDirty}
+      submitVariant={strayCause ? 'danger' : 'primary'}
+      submitLabel={t(strayCause ? 'queues.transfers.submitRefund' : 'queues.transfers.submit')}
+      isSubmitDisabled={!isOnline}
       onClose={onClose}
-      footer={
-        <Button
-          variant={strayCause ? 'danger' : 'primary'}
-          label={t(strayCause ? 'queues.transfers.submitRefund' : 'queues.transfers.submit')}
-          disabled={!isOnline}
-          onPress={form.submit}
-        />
-      }
     >
       <OfflineNotice />
       <Card tone="neutral">
@@ -92,12 +87,10 @@ export default function TransferSheet({ order, onClose }) {
         label={t('queues.transfers.amount')}
         hint={t('queues.transfers.amountHint')}
       />
-      <TextField
+      <CodeTextField
         control={form.control}
         name="bankReference"
         label={t('queues.transfers.bankReference')}
-        autoCapitalize="characters"
-        autoCorrect={false}
       />
       {strayCause && (
         <Notice
@@ -107,6 +100,6 @@ export default function TransferSheet({ order, onClose }) {
           message={t('queues.transfers.refundWarning')}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

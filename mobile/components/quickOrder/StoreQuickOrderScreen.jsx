@@ -1,10 +1,9 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '@fyeka/domain/search';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useQuickOrderProducts } from '../../hooks/useQuickOrder';
+import { useSearchText } from '../../hooks/useSearchText';
 import { getCachedCatalog } from '../../lib/cartCatalog';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
@@ -13,8 +12,7 @@ import QuickOrderForm from './QuickOrderForm';
 
 export default function StoreQuickOrderScreen({ storeId }) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
-  const text = useDebouncedValue(typedText.trim());
+  const { text, typedText, setTypedText } = useSearchText();
   const products = useQuickOrderProducts({ storeId, text });
   const emptyCause = text ? 'search' : 'store';
 

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useResolveReport } from '../../hooks/useReports';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
 import OptionCardField from '../ui/form/OptionCardField';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 
 const DECISION_ICONS = {
@@ -36,14 +35,12 @@ export default function ReportDecisionSheet({ report, onClose }) {
   }));
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t(`reports.subject.${report.kind}`, { name: report.authorName || t('chat.customer') })}
-      isDirty={form.formState.dirtyFields.note}
+      isDirty={Boolean(form.formState.dirtyFields.note)}
+      submitLabel={t('reports.confirm')}
       onClose={onClose}
-      footer={
-        <Button label={t('reports.confirm')} loading={form.isSubmitting} onPress={form.submit} />
-      }
     >
       <OptionCardField
         control={form.control}
@@ -58,6 +55,6 @@ export default function ReportDecisionSheet({ report, onClose }) {
         label={t('reports.decisionNote')}
         hint={t(report.kind === 'listing' ? 'reports.sellerNoteHint' : 'reports.internalNoteHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

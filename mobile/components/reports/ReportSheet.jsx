@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useSubmitReport } from '../../hooks/useReports';
 import OfflineNotice from '../account/OfflineNotice';
-import Button from '../ui/Button';
 import Card from '../ui/Card';
 import ChoiceField from '../ui/form/ChoiceField';
+import FormSheet from '../ui/form/FormSheet';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 
@@ -31,14 +30,12 @@ export default function ReportSheet({ target, excerpt, onClose }) {
   }));
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t(`reports.title.${target.kind}`)}
-      isDirty={form.formState.dirtyFields.note}
+      isDirty={Boolean(form.formState.dirtyFields.note)}
+      submitLabel={t('reports.submit')}
       onClose={onClose}
-      footer={
-        <Button label={t('reports.submit')} loading={form.isSubmitting} onPress={form.submit} />
-      }
     >
       <OfflineNotice />
       {excerpt ? (
@@ -59,6 +56,6 @@ export default function ReportSheet({ target, excerpt, onClose }) {
         label={t('reports.noteLabel')}
         hint={t(target.kind === 'message' ? 'reports.messagePrivacy' : 'reports.privacy')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useDecideDispute } from '../../hooks/useReturns';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
 import OptionCardField from '../ui/form/OptionCardField';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 
 const DECISION_ICONS = {
@@ -30,12 +29,12 @@ export default function DisputeDecisionSheet({ returnRequest, decisions, onClose
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('returns.decide')}
       isDirty={Boolean(form.formState.dirtyFields.note)}
+      submitLabel={t('queues.disputes.submit')}
       onClose={onClose}
-      footer={<Button label={t('queues.disputes.submit')} onPress={form.submit} />}
     >
       <OptionCardField
         control={form.control}
@@ -57,6 +56,6 @@ export default function DisputeDecisionSheet({ returnRequest, decisions, onClose
         label={t('queues.disputes.note')}
         hint={t('queues.disputes.noteHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

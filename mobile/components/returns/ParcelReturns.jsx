@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useParcelReturns } from '../../hooks/useReturns';
 import { useServerTime } from '../../hooks/useServerTime';
-import { joinDetails } from '../../lib/orderText';
-import { formatReturnSummary } from '../../lib/returnText';
 import Button from '../ui/Button';
 import Column from '../ui/Column';
 import Divider from '../ui/Divider';
-import ListItem from '../ui/ListItem';
 import Text from '../ui/Text';
-import { RETURN_STATUS_STYLES } from './statusStyles';
+import ReturnRow from './ReturnRow';
 
 /** The returns of the buyer's delivered `parcel`, and the way to request one while that is possible. */
 export default function ParcelReturns({ parcel }) {
@@ -24,11 +21,9 @@ export default function ParcelReturns({ parcel }) {
     <Column gap="sm">
       <Divider />
       {returnRequests.map((returnRequest) => (
-        <ListItem
+        <ReturnRow
           key={returnRequest.id}
-          {...RETURN_STATUS_STYLES[returnRequest.status]}
-          title={joinDetails([t('returns.title'), t(`returns.status.${returnRequest.status}`)])}
-          subtitle={formatReturnSummary(returnRequest)}
+          returnRequest={returnRequest}
           onPress={() => router.push(`/returns/${returnRequest.id}`)}
         />
       ))}

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useReceiveReturn } from '../../hooks/useReturns';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
 import OptionCardField from '../ui/form/OptionCardField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 
@@ -26,11 +25,12 @@ export default function ReceiveReturnSheet({ returnRequest, onClose }) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('returns.receive.title')}
+      isDirty={false}
+      submitLabel={t('returns.receive.submit')}
       onClose={onClose}
-      footer={<Button label={t('returns.receive.submit')} onPress={form.submit} />}
     >
       <Text color="secondary">
         {t('returns.receive.message', { amount: returnRequest.refundAmount })}
@@ -47,6 +47,6 @@ export default function ReceiveReturnSheet({ returnRequest, onClose }) {
           subtitle: t(`returns.receive.${value}.subtitle`),
         }))}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 
@@ -23,15 +22,15 @@ export default function ReturnNoteSheet({ name, action, input, check, variant, o
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t(`${textKey}.title`)}
-      isDirty={form.formState.isDirty}
+      submitVariant={variant}
+      submitLabel={t(`${textKey}.submit`)}
       onClose={onClose}
-      footer={<Button variant={variant} label={t(`${textKey}.submit`)} onPress={form.submit} />}
     >
       <Text color="secondary">{t(`${textKey}.message`)}</Text>
       <TextField multiline control={form.control} name="note" label={t(`${textKey}.note`)} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,9 +1,8 @@
 import { formatMoney } from '@fyeka/domain/money';
 import { hasRefund } from '@fyeka/domain/returnStatus';
-import { formatCode } from '@fyeka/domain/text';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '../../lib/orderText';
+import { formatOrderTitle, joinDetails } from '../../lib/orderText';
 import OfflineNotice from '../account/OfflineNotice';
 import LineItem from '../shop/LineItem';
 import Card from '../ui/Card';
@@ -64,8 +63,7 @@ export default function ReturnScreen({
   children,
 }) {
   const { t } = useTranslation();
-  const subtitle =
-    query.data && t('orders.numberedTitle', { number: formatCode(query.data.orderNumber) });
+  const subtitle = query.data && formatOrderTitle(query.data.orderNumber);
   return (
     <Screen
       header={<Header title={t('returns.title')} subtitle={subtitle} fallbackHref={fallbackHref} />}

@@ -7,10 +7,9 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmitReview } from '../../hooks/useReviews';
 import OfflineNotice from '../account/OfflineNotice';
 import LineItem from '../shop/LineItem';
-import Button from '../ui/Button';
 import Field from '../ui/form/Field';
+import FormSheet from '../ui/form/FormSheet';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Stars from '../ui/Stars';
 
@@ -33,14 +32,13 @@ export default function ReviewSheet({ parcelId, line, onClose }) {
   } = useController({ control: form.control, name: 'stars' });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('reviews.write')}
       isDirty={Boolean(form.formState.dirtyFields.text)}
+      submitLabel={t('reviews.form.submit')}
+      isSubmitDisabled={!isOnline}
       onClose={onClose}
-      footer={
-        <Button label={t('reviews.form.submit')} disabled={!isOnline} onPress={form.submit} />
-      }
     >
       <OfflineNotice />
       <LineItem line={line} />
@@ -54,6 +52,6 @@ export default function ReviewSheet({ parcelId, line, onClose }) {
         label={t('reviews.form.text')}
         hint={t('reviews.form.textHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

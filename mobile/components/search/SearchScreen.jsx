@@ -1,9 +1,9 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '@fyeka/domain/search';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchText } from '../../hooks/useSearchText';
 import { addRecentSearch } from '../../store/historyStore';
 import Header from '../ui/Header';
 import Screen from '../ui/Screen';
@@ -16,8 +16,7 @@ export default function SearchScreen() {
   const { t } = useTranslation();
   const { focus } = useLocalSearchParams();
   const inputRef = useRef(null);
-  const [typedText, setTypedText] = useState('');
-  const text = useDebouncedValue(typedText.trim());
+  const { text, typedText, setTypedText } = useSearchText();
   const recordSearch = useCallback(() => addRecentSearch(text), [text]);
 
   useFocusEffect(
@@ -26,7 +25,7 @@ export default function SearchScreen() {
       setTypedText('');
       inputRef.current.focus();
       router.setParams({ focus: undefined });
-    }, [focus]),
+    }, [focus, setTypedText]),
   );
 
   return (

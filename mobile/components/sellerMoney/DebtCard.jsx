@@ -11,7 +11,7 @@ import RepaymentInstructionsSheet from './RepaymentInstructionsSheet';
 
 export default function DebtCard({ balance, storeName }) {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const settings = useShopConfig().data?.settings;
   const debt = getDebtAmount(balance);
   return (
@@ -27,9 +27,17 @@ export default function DebtCard({ balance, storeName }) {
           })}
         </Text>
       )}
-      <Button size="small" label={t('sellerMoney.repay.title')} onPress={() => setIsSheetVisible(true)} />
-      {isSheetVisible && (
-        <RepaymentInstructionsSheet debt={debt} storeName={storeName} onClose={() => setIsSheetVisible(false)} />
+      <Button
+        size="small"
+        label={t('sellerMoney.repay.title')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <RepaymentInstructionsSheet
+          debt={debt}
+          storeName={storeName}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Card>
   );

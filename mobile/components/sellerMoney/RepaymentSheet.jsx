@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useRecordRepayment } from '../../hooks/usePayouts';
 import MoneyField from '../shop/MoneyField';
-import Button from '../ui/Button';
+import CodeTextField from '../ui/form/CodeTextField';
+import FormSheet from '../ui/form/FormSheet';
 import SwitchField from '../ui/form/SwitchField';
-import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 
@@ -28,14 +27,15 @@ export default function RepaymentSheet({ store, debt, onClose }) {
   const excessAmount = useWatch({ control: form.control, name: 'amount' }) - debt;
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('sellerMoney.repayment.title')}
-      isDirty={form.formState.isDirty}
+      submitLabel={t('sellerMoney.repayment.submit')}
       onClose={onClose}
-      footer={<Button label={t('sellerMoney.repayment.submit')} onPress={form.submit} />}
     >
-      <Text color="secondary">{t('sellerMoney.repayment.message', { name: store.name, debt })}</Text>
+      <Text color="secondary">
+        {t('sellerMoney.repayment.message', { name: store.name, debt })}
+      </Text>
       <MoneyField control={form.control} name="amount" label={t('queues.transfers.amount')} />
       {excessAmount > 0 && !form.isSubmitting && (
         <SwitchField
@@ -44,14 +44,12 @@ export default function RepaymentSheet({ store, debt, onClose }) {
           label={t('sellerMoney.repayment.confirmExcess', { amount: excessAmount })}
         />
       )}
-      <TextField
+      <CodeTextField
         control={form.control}
         name="receipt"
         label={t('queues.settle.receipt')}
         hint={t('sellerMoney.repayment.receiptHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,5 @@
-import { RETURN_WINDOW_MS } from '@fyeka/domain/limits';
+import { RETURN_WINDOW_DAYS } from '@fyeka/domain/limits';
 import { getDebtAmount } from '@fyeka/domain/payouts';
-import { DAY_MS } from '@fyeka/domain/time';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -32,7 +31,7 @@ function BalanceSummary({ balance, store }) {
       <Card>
         <BalanceFigures balance={balance} />
         <Text variant="caption" color="secondary">
-          {t('sellerMoney.explanation', { days: RETURN_WINDOW_MS / DAY_MS })}
+          {t('sellerMoney.explanation', { days: RETURN_WINDOW_DAYS })}
         </Text>
         {!hasDebt && balance.available < 0 && (
           <Text variant="captionStrong">{t('sellerMoney.coveredByPending')}</Text>

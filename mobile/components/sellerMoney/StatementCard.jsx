@@ -1,11 +1,10 @@
 import { formatMoney } from '@fyeka/domain/money';
 import { explainEntry } from '@fyeka/domain/statement';
-import { formatCode } from '@fyeka/domain/text';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { formatOrderTitle, joinDetails } from '../../lib/orderText';
 import Card from '../ui/Card';
 import ListItem from '../ui/ListItem';
 import ValueRow from '../ui/ValueRow';
@@ -36,7 +35,7 @@ export default function StatementCard({ entry }) {
         tone={tone}
         title={t(`sellerMoney.entry.${kind}`)}
         subtitle={joinDetails([
-          orderNumber && t('orders.numberedTitle', { number: formatCode(orderNumber) }),
+          orderNumber && formatOrderTitle(orderNumber),
           formatDateTime(createdAt),
         ])}
         onPress={route && (() => router.push(`/seller/${route}/${causeId}`))}

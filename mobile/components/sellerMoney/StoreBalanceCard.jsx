@@ -14,7 +14,7 @@ import RepaymentSheet from './RepaymentSheet';
 /** The operator's view of the balance of `store`. */
 export default function StoreBalanceCard({ store }) {
   const { t } = useTranslation();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const query = useLiveBalance('storeBalances', store.id);
   const debt = getDebtAmount(query.data);
   return (
@@ -23,15 +23,21 @@ export default function StoreBalanceCard({ store }) {
         <Card>
           <BalanceFigures balance={balance} />
           {debt > 0 && (
-            <Notice tone="danger" icon="alert-circle-outline" message={t('sellerMoney.repayment.debt', { debt })} />
+            <Notice
+              tone="danger"
+              icon="alert-circle-outline"
+              message={t('sellerMoney.repayment.debt', { debt })}
+            />
           )}
           <Button
             size="small"
             variant={debt > 0 ? 'primary' : 'link'}
             label={t('sellerMoney.repayment.title')}
-            onPress={() => setIsSheetVisible(true)}
+            onPress={() => setIsSheetOpen(true)}
           />
-          {isSheetVisible && <RepaymentSheet store={store} debt={debt} onClose={() => setIsSheetVisible(false)} />}
+          {isSheetOpen && (
+            <RepaymentSheet store={store} debt={debt} onClose={() => setIsSheetOpen(false)} />
+          )}
         </Card>
       )}
     </QueryView>

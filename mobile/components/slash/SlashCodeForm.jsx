@@ -6,7 +6,7 @@ import { useActionForm } from '../../hooks/useActionForm';
 import { useFindSlash } from '../../hooks/useSlash';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
-import TextField from '../ui/form/TextField';
+import CodeTextField from '../ui/form/CodeTextField';
 import Text from '../ui/Text';
 
 export default function SlashCodeForm() {
@@ -22,14 +22,12 @@ export default function SlashCodeForm() {
   return (
     <Card gap="md">
       <Text variant="largeStrong">{t('slash.code.title')}</Text>
-      <TextField
+      <CodeTextField
         control={form.control}
         name="code"
         label={t('slash.code.label')}
         placeholder="XXXX-XXXX"
-        autoCapitalize="characters"
         autoComplete="off"
-        autoCorrect={false}
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />

@@ -3,7 +3,6 @@ import {
   findRuleProductProblem,
   findSlashRuleProblems,
 } from '@fyeka/domain/slashRule';
-import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +15,7 @@ import MoneyField from '../shop/MoneyField';
 import QuantityField from '../shop/QuantityField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
+import { navigateBack } from '../ui/navigateBack';
 import Notice from '../ui/Notice';
 import Screen from '../ui/Screen';
 import { showToast } from '../ui/showToast';
@@ -49,8 +49,7 @@ export default function SlashRuleForm({ initialRule, header }) {
   function handleSaved() {
     disableGuard();
     showToast(t('slashRules.saved'));
-    if (router.canGoBack()) router.back();
-    else router.replace('/admin/deals?type=slashRules');
+    navigateBack('/admin/deals?type=slashRules');
   }
 
   return (

@@ -4,9 +4,9 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useStoreListings } from '../../hooks/useListings';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
+import { useSearchText } from '../../hooks/useSearchText';
 import HideListingSheet from '../listings/HideListingSheet';
 import ModeratedListingCard from '../listings/ModeratedListingCard';
 import StoreBalanceCard from '../sellerMoney/StoreBalanceCard';
@@ -21,8 +21,7 @@ import StoreReviewCard from './StoreReviewCard';
 
 function StoreReview({ store }) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
-  const text = useDebouncedValue(typedText.trim());
+  const { text, typedText, setTypedText } = useSearchText();
   const listings = useStoreListings({ storeId: store.id, text, filter: 'all' });
   const [listingToHide, setListingToHide] = useState(null);
 

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useReviewStore } from '../../hooks/useStoreAdministration';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 import Text from '../ui/Text';
 
@@ -20,14 +19,12 @@ export default function DeclineApplicationSheet({ store, onClose }) {
   });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('adminStores.decline.title', { name: store.name })}
-      isDirty={form.formState.isDirty}
+      submitVariant="danger"
+      submitLabel={t('adminStores.decline.submit')}
       onClose={onClose}
-      footer={
-        <Button variant="danger" label={t('adminStores.decline.submit')} onPress={form.submit} />
-      }
     >
       <Text color="secondary">{t('adminStores.decline.message')}</Text>
       <TextField
@@ -36,6 +33,6 @@ export default function DeclineApplicationSheet({ store, onClose }) {
         name="note"
         label={t('adminStores.decline.note')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useReviewStore } from '../../hooks/useStoreAdministration';
-import Button from '../ui/Button';
+import FormSheet from '../ui/form/FormSheet';
 import SwitchField from '../ui/form/SwitchField';
 import TextField from '../ui/form/TextField';
-import Sheet from '../ui/Sheet';
 import { showToast } from '../ui/showToast';
 
 export default function OfficialMarkSheet({ store, onClose }) {
@@ -25,12 +24,11 @@ export default function OfficialMarkSheet({ store, onClose }) {
   const isOfficial = useWatch({ control: form.control, name: 'isOfficial' });
 
   return (
-    <Sheet
-      visible
+    <FormSheet
+      form={form}
       title={t('adminStores.official.title')}
-      isDirty={form.formState.isDirty}
+      submitLabel={t('common.save')}
       onClose={onClose}
-      footer={<Button label={t('common.save')} loading={form.isSubmitting} onPress={form.submit} />}
     >
       <SwitchField
         control={form.control}
@@ -47,6 +45,6 @@ export default function OfficialMarkSheet({ store, onClose }) {
           autoCapitalize="words"
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

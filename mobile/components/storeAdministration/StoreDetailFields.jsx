@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import RegionField from '../shop/RegionField';
 import Card from '../ui/Card';
+import PhoneField from '../ui/form/PhoneField';
 import TextField from '../ui/form/TextField';
 
 export default function StoreDetailFields({ control }) {
@@ -10,13 +11,11 @@ export default function StoreDetailFields({ control }) {
     <Card gap="md">
       <TextField control={control} name="name" label={t('storeForm.name')} autoCapitalize="words" />
       <RegionField control={control} name="region" hint={t('storeForm.regionHint')} />
-      <TextField
+      <PhoneField
         control={control}
         name="phone"
         label={t('storeForm.phone')}
         hint={t('storeForm.phoneHint')}
-        inputMode="tel"
-        autoComplete="tel"
       />
     </Card>
   );

@@ -1,10 +1,9 @@
 import { MAX_SEARCH_TEXT_LENGTH } from '@fyeka/domain/search';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDocument } from '../../hooks/useDocument';
+import { useSearchText } from '../../hooks/useSearchText';
 import ProductResults from '../search/ProductResults';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';
@@ -15,8 +14,7 @@ import StoreCover from './StoreCover';
 
 function StoreProducts({ store }) {
   const { t } = useTranslation();
-  const [typedText, setTypedText] = useState('');
-  const text = useDebouncedValue(typedText.trim());
+  const { text, typedText, setTypedText } = useSearchText();
   return (
     <ProductResults
       text={text}

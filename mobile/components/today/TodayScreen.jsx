@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRefreshParcels, useSellerSummary } from '../../hooks/useFulfilment';
+import { refreshParcels, useSellerSummary } from '../../hooks/useFulfilment';
 import { useOwnStore } from '../../hooks/useOwnStore';
 import ShipParcelsSheet from '../fulfilment/ShipParcelsSheet';
 import AlertPermissionOffer from '../inbox/AlertPermissionOffer';
@@ -20,7 +20,6 @@ export default function TodayScreen() {
   const { t } = useTranslation();
   const { data: store } = useOwnStore();
   const summaryQuery = useSellerSummary();
-  const refreshParcels = useRefreshParcels();
   const [parcelsToShip, setParcelsToShip] = useState(null);
 
   return (

@@ -1,6 +1,6 @@
 import Row from './Row';
 import ScrollRow from './ScrollRow';
 
-export default function ChipRow({ wrap, bleed, ...props }) {
-  return wrap ? <Row wrap {...props} /> : <ScrollRow gap="sm" bleed={bleed} {...props} />;
+export default function ChipRow({ wrap, ...props }) {
+  return wrap ? <Row wrap {...props} /> : <ScrollRow gap="sm" {...props} />;
 }

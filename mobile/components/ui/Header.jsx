@@ -15,7 +15,6 @@ export default function Header({
   onHero,
   showBack = !large,
   fallbackHref,
-  onBack,
   actions,
   children,
 }) {
@@ -24,13 +23,7 @@ export default function Header({
 
   const titleRow = (
     <Row gap="xs">
-      {showBack && (
-        <BackButton
-          fallbackHref={fallbackHref}
-          onPress={onBack}
-          variant={onHero ? 'onHero' : 'plain'}
-        />
-      )}
+      {showBack && <BackButton fallbackHref={fallbackHref} variant={onHero ? 'onHero' : 'plain'} />}
       {!showBack && !large && <View style={styles.side} />}
       <Column flex style={large && styles.reversed}>
         {title ? (

@@ -6,6 +6,7 @@ import { ContentWidthContext } from './ContentWidthContext';
 import Divider from './Divider';
 import GridSkeleton from './GridSkeleton';
 import ListSkeleton from './ListSkeleton';
+import { loadNextPage } from './loadNextPage';
 import PagedListFooter from './PagedListFooter';
 import QueryView from './QueryView';
 import { useRefreshControl } from './useRefreshControl';
@@ -40,11 +41,6 @@ export default function PagedList({
   const items = query.data ?? NO_ITEMS;
   const defaultSkeleton = grid ? <GridSkeleton columnCount={columnCount} /> : <ListSkeleton />;
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
-      query.fetchNextPage();
-  }
-
   function renderCell(info) {
     if (!grouped) return <View style={styles.cell}>{renderItem(info)}</View>;
     const isFirst = info.index === 0;
@@ -76,7 +72,7 @@ export default function PagedList({
           {footer ? <View style={styles.section}>{footer}</View> : null}
         </>
       }
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={0.5}
       refreshControl={refreshControl}
       // When enabled, an item inserted at index 0 stays above the viewport.

@@ -1,14 +1,14 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/theme';
 
-/** A horizontal scroller. `bleed` extends it over the page padding, to the screen edges. */
-export default function ScrollRow({ gap = 'md', bleed = true, ...props }) {
+/** A horizontal scroller that extends over the page padding, to the screen edges. */
+export default function ScrollRow({ gap = 'md', ...props }) {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, bleed && styles.bleed]}
+      style={styles.scroller}
       contentContainerStyle={[styles.content, { gap: SPACE[gap] }]}
       {...props}
     />
@@ -16,7 +16,6 @@ export default function ScrollRow({ gap = 'md', bleed = true, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0 },
-  bleed: { marginHorizontal: -SPACE.lg },
+  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACE.lg },
   content: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xxs },
 });

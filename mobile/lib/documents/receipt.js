@@ -1,4 +1,5 @@
 import { formatMoney } from '@fyeka/domain/money';
+import { getLineValue } from '@fyeka/domain/quote';
 import { formatCode } from '@fyeka/domain/text';
 import { t } from 'i18next';
 
@@ -15,7 +16,7 @@ function describeParcel({ storeName, status, lines }) {
     rows: lines.map((line) => ({
       label: formatLineTitle(line),
       detail: `${t(`units.count.${line.unit}`, { count: line.qty })} × ${formatMoney(line.unitPrice)}`,
-      value: formatMoney(line.unitPrice * line.qty),
+      value: formatMoney(getLineValue(line)),
     })),
   };
 }

@@ -4,7 +4,7 @@ import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-export default function Checkbox({ label, hideLabel, value, onChange, disabled }) {
+export default function Checkbox({ label, value, onChange, disabled }) {
   return (
     <Touchable
       role="checkbox"
@@ -12,20 +12,19 @@ export default function Checkbox({ label, hideLabel, value, onChange, disabled }
       aria-checked={Boolean(value)}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={[styles.checkbox, hideLabel && styles.centered, disabled && styles.disabled]}
+      style={[styles.checkbox, disabled && styles.disabled]}
     >
       <Icon
         name={value ? 'checkbox' : 'square-outline'}
         size="lg"
         color={value ? 'brand' : 'secondary'}
       />
-      {!hideLabel && <Text>{label}</Text>}
+      <Text>{label}</Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   checkbox: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  centered: { justifyContent: 'center' },
   disabled: { opacity: OPACITY.disabled },
 });
