@@ -15,9 +15,13 @@ export function usePhotoField({ control, name, purpose, trackUploads }) {
   const uploadQueue = useRef(Promise.resolve());
   const nextUploadId = useRef(0);
 
-  const validate = () =>
+  const validateUploads = () =>
     unfinishedIds.current.size === 0 || getErrorMessage({ reason: 'photosUnfinished' });
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { validate: validateUploads },
+  });
 
   // An upload outlives the render that started it.
   const latestUrls = useRef(field.value);

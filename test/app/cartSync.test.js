@@ -13,7 +13,7 @@ jest.useFakeTimers();
 
 let stopSync;
 
-function connect() {
+function startSignedInSync() {
   useAccountStore.setState({ uid: 'asha' });
   stopSync = startCartSync('asha');
 }
@@ -48,7 +48,7 @@ afterEach(() => stopSync());
 describe('at sign-in', () => {
   test("the guest's lines join the saved ones", async () => {
     addCartLines([{ productId: 'soap', qty: 2 }]);
-    connect();
+    startSignedInSync();
     emitServerCart({ pan: 1 });
     await jest.runAllTimersAsync();
     expect(getLocalQuantities()).toEqual({ pan: 1, soap: 2 });
@@ -57,13 +57,13 @@ describe('at sign-in', () => {
 
   test('a line in both carts keeps the larger quantity', () => {
     addCartLines([{ productId: 'soap', qty: 2 }]);
-    connect();
+    startSignedInSync();
     emitServerCart({ soap: 12 });
     expect(getLocalQuantities()).toEqual({ soap: 12 });
   });
 
   test('nothing is written before the saved cart has arrived', async () => {
-    connect();
+    startSignedInSync();
     addCartLines([{ productId: 'soap', qty: 2 }]);
     await jest.runAllTimersAsync();
     expect(saveCartLine).not.toHaveBeenCalled();
@@ -72,7 +72,7 @@ describe('at sign-in', () => {
   test('a line that the guest removed stays in the saved cart', () => {
     addCartLines([{ productId: 'soap', qty: 2 }]);
     setCartLineQty('soap', 0);
-    connect();
+    startSignedInSync();
     emitServerCart({ soap: 12 });
     expect(getLocalQuantities()).toEqual({ soap: 12 });
   });
@@ -80,7 +80,7 @@ describe('at sign-in', () => {
 
 describe('with a synced cart', () => {
   beforeEach(() => {
-    connect();
+    startSignedInSync();
     emitServerCart({ soap: 2 });
   });
 
@@ -94,7 +94,7 @@ describe('with a synced cart', () => {
   test('a line removed offline is deleted after reconnecting', async () => {
     stopSync();
     setCartLineQty('soap', 0);
-    connect();
+    startSignedInSync();
     emitServerCart({ soap: 2 });
     await jest.runAllTimersAsync();
     expect(getLocalQuantities()).toEqual({});

@@ -6,7 +6,7 @@ import { buildShareUrl } from '@fyeka/domain/shareLinks';
 import sharp from 'sharp';
 import { ROOT_DIRECTORY } from '../../dev/lib/environment.js';
 import { introspectConfig } from '../../dev/lib/expo.js';
-import { readProjectFile } from './support/sourceFiles.js';
+import { readProjectFile } from '../support/sourceFiles.js';
 
 const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
 const PERMISSION_PATTERN = /<uses-permission\s[^>]*?android:name="([^"]+)"/g;

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { Timestamp } from 'firebase-admin/firestore';
+import { listCaptures, readProjectFile, readSource } from '../support/sourceFiles.js';
 import {
   DATA_FORMAT_VERSION,
   getCollectionName,
   getExportPath,
   parseExport,
 } from './storedShop/storedDocuments.js';
-import { listMatches, readProjectFile, readSource } from './support/sourceFiles.js';
 
 // A path segment before an id in a template literal, or the argument of `collection`.
 const COLLECTION_PATTERNS = [/(?:`|\}\/)([a-z]\w+)(?=\/\$\{)/g, /\.collection(?:Group)?\('(\w+)'/g];
@@ -30,7 +30,7 @@ function listCollectionNames(storedDocuments) {
 
 test('the stored shop has every collection of the server', () => {
   const pathSegments = new Set(documents.flatMap(({ path }) => path.split('/')));
-  const usedNames = COLLECTION_PATTERNS.flatMap((pattern) => listMatches(serverSource, pattern));
+  const usedNames = listCaptures(serverSource, COLLECTION_PATTERNS);
   const missingNames = usedNames.filter((name) => !pathSegments.has(name));
   assert.deepEqual(
     missingNames,
@@ -40,7 +40,7 @@ test('the stored shop has every collection of the server', () => {
 });
 
 test('the data model documents every collection', () => {
-  const words = listMatches(readProjectFile('docs/data-model.md'), /[`/](\w+)(?=[`/])/g);
+  const words = listCaptures(readProjectFile('docs/data-model.md'), [/[`/](\w+)(?=[`/])/g]);
   const missingNames = listCollectionNames(documents).filter((name) => !words.includes(name));
   assert.deepEqual(missingNames, []);
 });
@@ -59,7 +59,7 @@ test('every deleteAt is a timestamp, the only type that a TTL policy acts on', (
 
 test('no query names a field that is exempt from indexing', () => {
   const source = serverSource + readSource(['mobile/lib']);
-  const queriedFields = QUERIED_FIELD_PATTERNS.flatMap((pattern) => listMatches(source, pattern));
+  const queriedFields = listCaptures(source, QUERIED_FIELD_PATTERNS);
   const exemptions = fieldOverrides.filter(({ indexes }) => indexes.length === 0);
   const queriedExemptions = exemptions.filter(({ fieldPath }) => queriedFields.includes(fieldPath));
   assert.deepEqual(queriedExemptions, []);

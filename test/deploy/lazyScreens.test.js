@@ -1,28 +1,26 @@
 import assert from 'node:assert/strict';
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { ROOT_DIRECTORY } from '../../dev/lib/environment.js';
+import {
+  listCaptures,
+  listProjectFiles,
+  readProjectFile,
+  readSource,
+} from '../support/sourceFiles.js';
+
+const RELATIVE_IMPORT = /(?:from |import |require\()'(\.[^']+)'/g;
 
 const getAppPath = (...segments) => path.join(ROOT_DIRECTORY, 'mobile', ...segments);
 
-function listFiles(directory) {
-  return readdirSync(getAppPath(directory), { recursive: true })
-    .filter((filePath) => path.extname(filePath) !== '')
-    .map((filePath) => getAppPath(directory, filePath));
-}
-
-function listMatches(filePaths, pattern) {
-  return filePaths.flatMap((filePath) =>
-    Array.from(readFileSync(filePath, 'utf8').matchAll(pattern), ([, match]) => match),
-  );
-}
+const readFiles = (filePaths) => filePaths.map(readProjectFile).join('\n');
 
 /** Returns `entryPaths` and every app module that they import statically. */
 function listImportedModules(entryPaths) {
   const modulePaths = new Set(entryPaths);
   for (const modulePath of modulePaths) {
-    for (const specifier of listMatches([modulePath], /(?:from |import |require\()'(\.[^']+)'/g)) {
+    for (const specifier of listCaptures(readProjectFile(modulePath), [RELATIVE_IMPORT])) {
       const basePath = path.resolve(path.dirname(modulePath), specifier);
       const importedPath = [`${basePath}.js`, `${basePath}.jsx`].find(existsSync);
       if (importedPath) modulePaths.add(importedPath);
@@ -32,7 +30,7 @@ function listImportedModules(entryPaths) {
 }
 
 function listTextNamespaces(filePaths) {
-  return filePaths.flatMap((filePath) => Object.keys(JSON.parse(readFileSync(filePath))));
+  return filePaths.flatMap((filePath) => Object.keys(JSON.parse(readProjectFile(filePath))));
 }
 
 for (const [factoryName, fileName] of [
@@ -40,14 +38,16 @@ for (const [factoryName, fileName] of [
   ['createOnDemandScreen', 'onDemandScreens.js'],
 ]) {
   test(`${fileName} lists exactly the screens that routes pass to ${factoryName}`, () => {
-    const routeNames = listMatches(listFiles('app'), new RegExp(`${factoryName}\\('(\\w+)'`, 'g'));
-    const listedNames = listMatches([getAppPath('components/app', fileName)], /(\w+): \(\) =>/g);
+    const factoryCall = new RegExp(`${factoryName}\\('(\\w+)'`, 'g');
+    const routeNames = listCaptures(readSource(['mobile/app']), [factoryCall]);
+    const loaderSource = readProjectFile(getAppPath('components/app', fileName));
+    const listedNames = listCaptures(loaderSource, [/(\w+): \(\) =>/g]);
     assert.deepEqual(new Set(routeNames), new Set(listedNames));
   });
 }
 
 test('only on-demand screens use on-demand text', () => {
-  const localePaths = listFiles('locales/en');
+  const localePaths = listProjectFiles('mobile/locales/en', /\.json$/);
   const eagerNamespaces = listTextNamespaces(
     localePaths.filter((localePath) => !localePath.includes('onDemand')),
   );
@@ -57,10 +57,10 @@ test('only on-demand screens use on-demand text', () => {
   const shopperModules = listImportedModules([
     getAppPath('index.js'),
     getAppPath('components/app/prefetchedScreens.js'),
-    ...listFiles('app'),
+    ...listProjectFiles('mobile/app', /\.jsx?$/),
   ]);
 
-  const usedNamespaces = listMatches(shopperModules, /['`](\w+)\.[\w$]/g);
+  const usedNamespaces = listCaptures(readFiles(shopperModules), [/['`](\w+)\.[\w$]/g]);
 
   assert.ok(usedNamespaces.includes('checkout'));
   assert.deepEqual(

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { readConfig } from '../../functions/core/config.js';
 import { assertSecrets } from '../../functions/core/environment.js';
 import { loadServices } from '../../functions/services/loadServices.js';
-import { readProjectFile } from './support/sourceFiles.js';
+import { readProjectFile } from '../support/sourceFiles.js';
 
 const PLATFORM_VARIABLES = ['GCLOUD_PROJECT'];
 const SECRET_NAMES = ['HASH_SECRET', 'SMTP_PASSWORD'];

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findRefusalText } from '../support/access/refusalTexts.js';
-import { listCaptures, readServerSource } from '../support/access/serverSources.js';
+import { listCaptures, readSource, SERVER_DIRECTORIES } from '../support/sourceFiles.js';
 
 // Each captures source text whose string literals are refusal reasons.
 const REASON_EXPRESSIONS = [
@@ -16,7 +16,7 @@ const DELETION_REASON_KEY = /\b(deletion[A-Z]\w+):/g;
 const CANCELLATION_REASONS = ['buyerRequest', 'lost', 'otherParcel', 'unpaid'];
 
 function listRefusalReasons() {
-  const source = readServerSource();
+  const source = readSource(SERVER_DIRECTORIES);
   const expressions = listCaptures(source, REASON_EXPRESSIONS).join('\n');
   const reasons = [
     ...listCaptures(expressions, [UNCOMPARED_STRING_LITERAL]),

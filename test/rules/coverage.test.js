@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { listCaptures, readServerSource } from '../support/access/serverSources.js';
+import {
+  listCaptures,
+  readProjectFile,
+  readSource,
+  SERVER_DIRECTORIES,
+} from '../support/sourceFiles.js';
 import { COLLECTION_TABLE } from './collectionTable.js';
 import { SERVER_ONLY_COLLECTIONS } from './serverOnlyCollections.js';
 
@@ -23,8 +27,6 @@ const testedCollections = [
   ...SERVER_ONLY_COLLECTIONS.map((path) => path.split('/').at(-1)),
 ];
 
-const readProjectFile = (path) => readFileSync(new URL(`../../${path}`, import.meta.url), 'utf8');
-
 test('every collection in firestore.rules has a row in the access table', () => {
   const collections = listCaptures(readProjectFile('firestore.rules'), RULE_PATTERNS);
   assert.ok(collections.includes('lines'));
@@ -35,7 +37,7 @@ test('every collection in firestore.rules has a row in the access table', () => 
 });
 
 test("the access table has exactly the collections that the server's code names", () => {
-  const collections = listCaptures(readServerSource(), SOURCE_PATTERNS);
+  const collections = listCaptures(readSource(SERVER_DIRECTORIES), SOURCE_PATTERNS);
   assert.deepEqual(collections.toSorted(), testedCollections.toSorted());
 });
 

@@ -82,7 +82,7 @@ test('every job, run on two instances at once, has the effect of one run', async
   await assertStateOfOneRun(shop);
 });
 
-test('every job that dies after its first commit is completed by its next run', async () => {
+test('every job that crashes after its first commit is completed by its next run', async () => {
   const shop = await copyShop(dueShop);
   for (const name of JOB_NAMES) await runUntilFirstCommit(shop, name);
   assert.notDeepEqual(await readShopState(shop), expectedState);

@@ -32,12 +32,12 @@ function cancelOrder(demo, order) {
 
 /** Returns a step in which the seller of each parcel calls `callableName`. */
 function createSellerStep(delayHours, callableName, input) {
-  async function run(demo, order) {
+  async function callAsSellers(demo, order) {
     for (const { id, sellerId } of await demo.getParcels(order)) {
       await demo.call({ id: sellerId }, callableName, { parcelId: id, ...input });
     }
   }
-  return { delayHours, run };
+  return { delayHours, run: callAsSellers };
 }
 
 const PAY_STEP = { delayHours: 0.05, run: payOrder };

@@ -30,7 +30,7 @@ export function checkPendingPayments(context) {
     try {
       await checkGatewayStatus(context, payment);
     } finally {
-      // Only after the check, so that a run that dies leaves the payment due.
+      // Only after the check, so that a run that crashes leaves the payment due.
       await scheduleNextCheck(context, payment.id);
     }
   }

@@ -3,7 +3,7 @@ import { splitTerms } from './terms.js';
 import { getUnion, TextIndex } from './TextIndex.js';
 
 /**
- * One thing that a query asks for: a word, or a phrase of the synonym list.
+ * One required part of a query: a word, or a phrase of the synonym list.
  * @typedef {object} Concept
  * @property {string[]} terms As typed.
  * @property {string[][]} synonyms The terms of each equivalent phrase.

@@ -26,7 +26,7 @@ function VoucherForm({ subtotal }) {
     action: useApplyVoucher(subtotal),
     fallbackField: 'voucherCode',
   });
-  const submit = useRequireAccount(form.submit);
+  const submitCode = useRequireAccount(form.submit);
 
   return (
     <CodeTextField
@@ -35,14 +35,14 @@ function VoucherForm({ subtotal }) {
       label={t('cart.voucher.label')}
       icon="ticket-outline"
       enterKeyHint="done"
-      onSubmitEditing={submit}
+      onSubmitEditing={submitCode}
       action={
         <Button
           variant="link"
           label={t('cart.voucher.apply')}
           loading={form.isSubmitting}
           style={styles.apply}
-          onPress={submit}
+          onPress={submitCode}
         />
       }
     />

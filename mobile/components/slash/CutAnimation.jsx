@@ -13,31 +13,31 @@ const { appear, blade, split, hold, fall, fade } = CUT_TIMELINE;
 
 /** Derives every style from `elapsedMs`, so that one native animation drives them all. */
 function createAnimatedStyles(elapsedMs) {
-  const interpolate = (inputRange, outputRange) =>
+  const interpolateTime = (inputRange, outputRange) =>
     elapsedMs.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
   const tailSteps = [blade, split, hold, (hold + fall) / 2, fall];
   return {
-    overlay: { opacity: interpolate([0, appear, fall, fade], [0, 1, 1, 0]) },
-    tag: { transform: [{ scale: interpolate([0, appear, blade], [0.6, 1.06, 1]) }] },
+    overlay: { opacity: interpolateTime([0, appear, fall, fade], [0, 1, 1, 0]) },
+    tag: { transform: [{ scale: interpolateTime([0, appear, blade], [0.6, 1.06, 1]) }] },
     blade: {
-      opacity: interpolate([appear, appear + 40, blade, blade + 80], [0, 1, 1, 0]),
+      opacity: interpolateTime([appear, appear + 40, blade, blade + 80], [0, 1, 1, 0]),
       transform: [
         { rotate: '17.6deg' },
-        { translateY: interpolate([appear, blade + 80], [-240, 240]) },
+        { translateY: interpolateTime([appear, blade + 80], [-240, 240]) },
       ],
     },
     head: {
       transform: [
-        { translateX: interpolate([blade, split], [0, -6]) },
-        { rotate: interpolate([blade, split, hold], ['0deg', '-6deg', '-3deg']) },
+        { translateX: interpolateTime([blade, split], [0, -6]) },
+        { rotate: interpolateTime([blade, split, hold], ['0deg', '-6deg', '-3deg']) },
       ],
     },
     tail: {
-      opacity: interpolate(tailSteps, [1, 1, 1, 1, 0]),
+      opacity: interpolateTime(tailSteps, [1, 1, 1, 1, 0]),
       transform: [
-        { translateX: interpolate(tailSteps, [0, 6, 8, 14, 24]) },
-        { translateY: interpolate(tailSteps, [0, 18, 28, 100, 320]) },
-        { rotate: interpolate(tailSteps, ['0deg', '7deg', '10deg', '22deg', '48deg']) },
+        { translateX: interpolateTime(tailSteps, [0, 6, 8, 14, 24]) },
+        { translateY: interpolateTime(tailSteps, [0, 18, 28, 100, 320]) },
+        { rotate: interpolateTime(tailSteps, ['0deg', '7deg', '10deg', '22deg', '48deg']) },
       ],
     },
   };

@@ -1,16 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-import { ROOT_DIRECTORY } from '../../../dev/lib/environment.js';
-import { listCaptures } from './serverSources.js';
+import { listCaptures, readLocaleFiles } from '../sourceFiles.js';
 
 const PLACEHOLDER = /\{\{(\w+)/g;
 
 function readErrorTexts(language) {
-  const directory = path.join(ROOT_DIRECTORY, 'mobile/locales', language);
-  const readErrors = (fileName) =>
-    JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')).errors;
-  const fileNames = readdirSync(directory, { recursive: true });
-  return Object.assign({}, ...fileNames.filter((name) => name.endsWith('.json')).map(readErrors));
+  return Object.assign({}, ...readLocaleFiles(language).map(({ errors }) => errors));
 }
 
 const ERROR_TEXTS = { en: readErrorTexts('en'), sw: readErrorTexts('sw') };
