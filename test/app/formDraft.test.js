@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
-import { useFormDraft } from '../../mobile/hooks/useFormDraft';
+import { useFormDraft } from '../../mobile/components/app/useFormDraft';
 import { applyUid } from '../../mobile/store/accountStore';
 import { deleteFormDraft } from '../../mobile/store/draftStore';
 import { signInAs } from './support/render';

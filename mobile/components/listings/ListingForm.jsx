@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
-import { useFormDraft } from '../../hooks/useFormDraft';
 import { useSaveListing } from '../../hooks/useListings';
 import { useUploadTracker } from '../../hooks/useUploadTracker';
 import OfflineNotice from '../account/OfflineNotice';
+import { useFormDraft } from '../app/useFormDraft';
 import PhotoField from '../media/PhotoField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';

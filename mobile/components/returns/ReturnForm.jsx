@@ -15,12 +15,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
 import { useActionForm } from '../../hooks/useActionForm';
-import { useFormDraft } from '../../hooks/useFormDraft';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequestReturn } from '../../hooks/useReturns';
 import { useUploadTracker } from '../../hooks/useUploadTracker';
 import { reportError } from '../../lib/errors';
 import OfflineNotice from '../account/OfflineNotice';
+import { useFormDraft } from '../app/useFormDraft';
 import PhotoField from '../media/PhotoField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
