@@ -22,10 +22,6 @@ export function setAddPhoneChallenge(addPhoneChallenge) {
   useSignInStore.setState({ addPhoneChallenge });
 }
 
-export function getCodeExpiry({ resendAt }) {
-  return resendAt - SIGN_IN_RESEND_DELAY_MS + SIGN_IN_CODE_LIFETIME_MS;
-}
-
 /** Returns the stored `addPhoneChallenge`, or null once its code has expired. */
 export function findAddPhoneChallenge() {
   const { addPhoneChallenge } = useSignInStore.getState();

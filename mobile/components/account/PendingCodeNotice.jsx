@@ -3,7 +3,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useServerTime } from '../../hooks/useServerTime';
-import { getCodeExpiry, useSignInStore } from '../../store/signInStore';
+import { useSignInStore } from '../../store/signInStore';
 import Notice from '../ui/Notice';
 
 /** Leads back to a code that is still valid, as after a restart while the SMS was being read. */
