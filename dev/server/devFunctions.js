@@ -33,7 +33,7 @@ function startScheduler(server, loadState) {
 export function createDevFunctions() {
   const server = createDevServer({ app: initializeApp(), log: console.log });
   const loadState = createStateLoader(server);
-  const withState =
+  const wrapWithState =
     (operation) =>
     async (...args) => {
       await loadState();
@@ -44,10 +44,10 @@ export function createDevFunctions() {
   return {
     ...createCloudFunctions({
       ...server,
-      call: withState(server.call),
-      handleRequest: withState(server.handleRequest),
-      runJob: withState(server.runJob),
+      call: wrapWithState(server.call),
+      handleRequest: wrapWithState(server.handleRequest),
+      runJob: wrapWithState(server.runJob),
     }),
-    devDesk: onRequest({ region: server.config.region }, withState(createDeskApp(server))),
+    devDesk: onRequest({ region: server.config.region }, wrapWithState(createDeskApp(server))),
   };
 }

@@ -16,10 +16,6 @@ export function getPayableAmount(balance) {
   return Math.max(0, Math.min(balance?.available ?? 0, getNetBalance(balance)));
 }
 
-export function getDebtAmount(storeBalance) {
-  return Math.max(0, -getNetBalance(storeBalance));
-}
-
 /** Returns why `balance` cannot be paid out now, or null. `store` is null for an earner. */
 export function findPayoutProblem(balance, store) {
   if (store && store.status !== 'active') return { reason: 'payoutStoreSuspended' };

@@ -1,6 +1,6 @@
 import { MAX_REFERENCE_LENGTH } from './limits.js';
 import { MAX_AMOUNT } from './money.js';
-import { getNetBalance } from './store.js';
+import { getDebtAmount } from './store.js';
 import { findRangeProblem, findTextProblem } from './validation.js';
 
 /** Checks the receipt number of money that the operator sent outside the app. */
@@ -20,5 +20,5 @@ export function findTransferProblems({ amount, bankReference }) {
  * `storeBalance` has already been debited with the return, so its deficit is the uncovered part.
  */
 export function getAdvanceAmount(refund, storeBalance) {
-  return Math.min(refund.amount, Math.max(0, -getNetBalance(storeBalance)));
+  return Math.min(refund.amount, getDebtAmount(storeBalance));
 }

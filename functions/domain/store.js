@@ -29,6 +29,10 @@ export function getNetBalance(storeBalance) {
   return (storeBalance?.pending ?? 0) + (storeBalance?.available ?? 0);
 }
 
+export function getDebtAmount(storeBalance) {
+  return Math.max(0, -getNetBalance(storeBalance));
+}
+
 export function canAcceptCash(storeBalance, settings) {
-  return -getNetBalance(storeBalance) <= settings.maxStoreDebt;
+  return getDebtAmount(storeBalance) <= settings.maxStoreDebt;
 }

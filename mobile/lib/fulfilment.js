@@ -1,4 +1,5 @@
 import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
+import { AWAITING_DELIVERY_STATUSES } from '@fyeka/domain/orderStatus';
 import { normalizeCode } from '@fyeka/domain/text';
 
 import { countDocuments } from './firestore';
@@ -14,8 +15,6 @@ export const PARCEL_QUEUES = [
   'cancelled',
 ];
 
-const OLDEST_FIRST_QUEUES = ['confirmed', 'shipped'];
-
 export function describeParcelQueue(uid, status, limit) {
   return {
     collection: 'parcels',
@@ -23,7 +22,7 @@ export function describeParcelQueue(uid, status, limit) {
       ['sellerId', '==', uid],
       ['status', '==', status],
     ],
-    orderBy: [['createdAt', OLDEST_FIRST_QUEUES.includes(status) ? 'asc' : 'desc']],
+    orderBy: [['createdAt', AWAITING_DELIVERY_STATUSES.includes(status) ? 'asc' : 'desc']],
     limit,
   };
 }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useForm } from 'react-hook-form';
@@ -7,6 +7,7 @@ import PhotoField from '../../mobile/components/media/PhotoField';
 import Button from '../../mobile/components/ui/Button';
 import { ServerError } from '../../mobile/lib/errors';
 import { setRuntime } from '../../mobile/lib/runtime';
+import { pressButton } from './support/pressButton';
 import { renderWithProviders } from './support/render';
 
 jest.mock('../../mobile/lib/server', () => ({}));
@@ -35,10 +36,6 @@ function PhotoForm({ purpose = 'listing', urls = [] }) {
       <Button label="Save" onPress={() => handleSubmit(({ photos }) => savePhotos(photos))()} />
     </>
   );
-}
-
-function pressButton(name) {
-  return act(async () => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 function setGallerySelection(uris) {

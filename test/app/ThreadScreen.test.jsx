@@ -7,6 +7,7 @@ import { watchDocument, watchDocuments } from '../../mobile/lib/firestore';
 import { callServer } from '../../mobile/lib/server';
 import { useChatStore } from '../../mobile/store/chatStore';
 import { mockListListeners } from './support/listeners';
+import { pressButton } from './support/pressButton';
 import { renderWithProviders, signInAs } from './support/render';
 
 jest.mock('../../mobile/lib/alerts', () => jest.requireActual('../../mobile/lib/alerts.web'));
@@ -36,8 +37,6 @@ async function renderThread(fields) {
 }
 
 const getComposer = () => screen.getByLabelText('Write a message');
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 /** Sends a message whose call times out, and returns the input of that call. */
 async function sendFailingMessage() {

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import * as Notifications from 'expo-notifications';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import AppStack from '../../mobile/components/app/AppStack';
@@ -13,6 +13,7 @@ import { callServer } from '../../mobile/lib/server';
 import { applyUid } from '../../mobile/store/accountStore';
 import { useAlertStore } from '../../mobile/store/alertStore';
 import { mockListListeners } from './support/listeners';
+import { pressButton } from './support/pressButton';
 import { Providers, signInAs } from './support/render';
 
 jest.mock('../../mobile/hooks/useCanStartBackgroundWork', () => ({
@@ -69,8 +70,6 @@ async function startApp(permission) {
 
 const createResponse = (data) => ({ notification: { request: { content: { data } } } });
 const receiveItems = (items) => act(async () => publishDocuments(INBOX_PATH, items));
-const pressButton = (name) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 function tapAlert(data) {
   const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;

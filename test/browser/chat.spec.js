@@ -1,13 +1,13 @@
+import { getExactButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { goOffline } from './support/network.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getSentMessage = (page, text) =>
   page.getByRole('button', { name: new RegExp(`${text}.*Sent$`) });
 
 async function sendMessage(page, text) {
   await page.getByLabel('Write a message').fill(text);
-  await getButton(page, 'Send').click();
+  await getExactButton(page, 'Send').click();
 }
 
 test('a shopper and a seller chat about a product', async ({ shop, openApp }) => {
@@ -18,11 +18,11 @@ test('a shopper and a seller chat about a product', async ({ shop, openApp }) =>
     openApp(seller, '/seller'),
   ]);
 
-  await getButton(shopperPage, 'Message seller').click();
+  await getExactButton(shopperPage, 'Message seller').click();
   await sendMessage(shopperPage, 'I need 40 bottles');
   await expect(getSentMessage(shopperPage, 'I need 40 bottles')).toBeVisible();
 
-  await getButton(sellerPage, 'Messages, 1').click();
+  await getExactButton(sellerPage, 'Messages, 1').click();
   await sellerPage.getByRole('button', { name: 'Neema, 1 unread message' }).click();
   await expect(sellerPage.getByRole('button', { name: 'View product' })).toContainText(
     product.title,
@@ -60,17 +60,17 @@ test('a reported message reaches the operator, who blocks its sender', async ({
   await shop.sendMessage(seller, thread, { text: 'Pay my own number' });
   const shopperPage = await openApp(shopper, `/chat/${thread.id}`);
   await shopperPage.getByText('Pay my own number').click();
-  await getButton(shopperPage, 'Report').click();
+  await getExactButton(shopperPage, 'Report').click();
   await shopperPage.getByRole('radio', { name: 'Scam' }).click();
-  await getButton(shopperPage, 'Send report').click();
+  await getExactButton(shopperPage, 'Send report').click();
   await expect(shopperPage.getByText('We will look into it.')).toBeVisible();
 
   const operatorPage = await openApp(operator, '/admin/queue/reports');
   await expect(operatorPage.getByText('Pay my own number')).toBeVisible();
-  await getButton(operatorPage, 'Decide').click();
+  await getExactButton(operatorPage, 'Decide').click();
   await operatorPage.getByRole('radio', { name: "Block the sender's account" }).click();
   await operatorPage.getByLabel('Reason').fill('Asks for payment outside the app.');
-  await getButton(operatorPage, 'Confirm decision').click();
+  await getExactButton(operatorPage, 'Confirm decision').click();
   await expect(operatorPage.getByText('Nothing is waiting')).toBeVisible();
   expect(await shop.getDocument(`profiles/${seller.id}`)).toMatchObject({ blocked: true });
 });

@@ -1,8 +1,7 @@
+import { getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { restartOffline } from './support/network.js';
 import { signUp } from './support/signIn.js';
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 /** The offline cache is written at most once a second. */
 function waitUntilCached(page, text) {

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { readPriceList } from '../support/priceLists.js';
+import { getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-
-const getButton = (page, name) => page.getByRole('button', { name });
 
 async function chooseFile(page, name, buffer) {
   const fileChooser = page.waitForEvent('filechooser');

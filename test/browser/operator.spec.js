@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { formatCode } from '@fyeka/domain/text';
+import { getButton, getInput } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const BANK_ACCOUNT = {
@@ -7,9 +8,6 @@ const BANK_ACCOUNT = {
   accountName: 'Fyeka Limited',
   accountNumber: '0150000123456',
 };
-
-const getButton = (scope, name) => scope.getByRole('button', { name });
-const getInput = (scope, name) => scope.getByRole('textbox', { name });
 
 async function createLines(shop, sellerOptions) {
   const product = await shop.createProduct(await shop.createSeller(sellerOptions));

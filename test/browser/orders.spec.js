@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { formatCode } from '@fyeka/domain/text';
+import { getExactButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 /** Creates a store and a confirmed order of 23,000. */
@@ -10,18 +11,16 @@ async function arrangeOrder(shop, paymentMethod) {
   return { seller, buyer, request, order: await shop.createConfirmedOrder(buyer, request) };
 }
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
 test('a buyer cancels a paid order and sees the refund due', async ({ shop, openApp }) => {
   const { buyer, order } = await arrangeOrder(shop, 'mobile');
   const page = await openApp(buyer, '/orders');
   const orderCard = page.getByRole('button', { name: formatCode(order.number) });
   await orderCard.click();
-  await getButton(page, 'Cancel order').click();
-  await getButton(page, 'Yes, cancel it').click();
+  await getExactButton(page, 'Cancel order').click();
+  await getExactButton(page, 'Yes, cancel it').click();
 
   await expect(page.getByText('Refund due: TSh 23,000')).toBeVisible();
-  await expect(getButton(page, 'Cancel order')).toBeHidden();
+  await expect(getExactButton(page, 'Cancel order')).toBeHidden();
   await page.goBack();
   await expect(orderCard).toContainText('Cancelled');
 });
@@ -35,11 +34,11 @@ test('a seller ships many parcels at once, including new arrivals', async ({ sho
   await shop.placeOrder(buyer, request);
   await expect(page.getByRole('tab', { name: 'To ship 3' })).toBeVisible();
 
-  await getButton(page, 'Select').click();
+  await getExactButton(page, 'Select').click();
   await page.getByRole('checkbox', { name: 'Select all (3)' }).click();
-  await getButton(page, 'Mark 3 shipped').click();
+  await getExactButton(page, 'Mark 3 shipped').click();
   await page.getByLabel('Carrier').fill('Ruvu Express');
-  await getButton(page, 'Confirm shipment').click();
+  await getExactButton(page, 'Confirm shipment').click();
 
   await page.getByRole('tab', { name: 'On the way 3' }).click();
   await expect(page.getByText('Ruvu Express')).toHaveCount(3);
@@ -53,27 +52,27 @@ test("a cash parcel's shipment and delivery reach the buyer live", async ({ shop
   ]);
   await expect(buyerPage.getByText('Have TSh 23,000 ready in cash.')).toBeVisible();
 
-  await getButton(sellerPage, 'Mark shipped').click();
+  await getExactButton(sellerPage, 'Mark shipped').click();
   await sellerPage.getByLabel('Waybill number').fill('20418');
-  await getButton(sellerPage, 'Confirm shipment').click();
+  await getExactButton(sellerPage, 'Confirm shipment').click();
   await expect(buyerPage.getByText('Waybill 20418')).toBeVisible();
-  await expect(getButton(buyerPage, 'Cancel order')).toBeHidden();
+  await expect(getExactButton(buyerPage, 'Cancel order')).toBeHidden();
 
-  await getButton(sellerPage, 'Mark delivered').click();
-  await getButton(sellerPage, 'Yes, delivered').click();
-  await expect(getButton(buyerPage, 'Receipt')).toBeVisible();
+  await getExactButton(sellerPage, 'Mark delivered').click();
+  await getExactButton(sellerPage, 'Yes, delivered').click();
+  await expect(getExactButton(buyerPage, 'Receipt')).toBeVisible();
 });
 
 test('a buyer confirms a cash delivery and gets its receipt', async ({ shop, openApp }) => {
   const { seller, buyer, order } = await arrangeOrder(shop, 'cod');
   await shop.call(seller, 'shipParcels', { parcelIds: order.parcelIds });
   const page = await openApp(buyer, `/orders/${order.id}`);
-  await getButton(page, 'Confirm received').click();
-  await getButton(page, 'Yes, I have it').click();
+  await getExactButton(page, 'Confirm received').click();
+  await getExactButton(page, 'Yes, I have it').click();
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    getButton(page, 'Receipt').click(),
+    getExactButton(page, 'Receipt').click(),
   ]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(/Paid<\/td>\s*<td>TSh 23,000/);
 });
@@ -85,10 +84,10 @@ test('a seller finds a parcel by number and closes it as refused', async ({ shop
   const page = await openApp(seller, '/seller/orders');
   await page.getByRole('searchbox').fill(` ${number.slice(0, 6).toLowerCase()}`);
   await page.getByRole('button', { name: number }).click();
-  await getButton(page, 'Close as lost or refused').click();
+  await getExactButton(page, 'Close as lost or refused').click();
   await page.getByRole('radio', { name: 'Refused on delivery' }).click();
   await page.getByRole('radio', { name: 'Yes, restock them' }).click();
-  await getButton(page, 'Close this parcel').click();
+  await getExactButton(page, 'Close this parcel').click();
 
   await expect(page.getByText('Cancelled by the store')).toBeVisible();
   expect(await shop.getDocument(`products/${order.lines[0].productId}`)).toMatchObject({

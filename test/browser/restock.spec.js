@@ -1,4 +1,5 @@
 import { generatePriceList } from '../support/priceLists.js';
+import { getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 let seller, shopper;
@@ -7,7 +8,6 @@ test.beforeEach(async ({ shop }) => {
   [seller, shopper] = await Promise.all([shop.createSeller(), shop.createShopper()]);
 });
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const getQuantityField = (page, name) => page.getByRole('textbox', { name });
 const getQuantities = (order) => Object.fromEntries(order.lines.map(({ id, qty }) => [id, qty]));
 

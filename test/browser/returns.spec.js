@@ -1,15 +1,15 @@
 import { formatPhone } from '@fyeka/domain/phone';
 import { DAY_MS } from '@fyeka/domain/time';
 import { createReturnScenario } from '../support/returnScenario.js';
+import { getExactButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
 
 async function settleOldestRefund(page, amountText) {
-  await getButton(page, 'Settle refund').first().click();
+  await getExactButton(page, 'Settle refund').first().click();
   await page.getByLabel('Receipt number').fill('QGH7K2LM90');
-  await getButton(page, `Mark sent · ${amountText}`).click();
+  await getExactButton(page, `Mark sent · ${amountText}`).click();
   await expect(page.getByText(amountText, { exact: true })).toHaveCount(0);
 }
 
@@ -19,12 +19,12 @@ test('acceptance 9: the return button is hidden 8 days after delivery', async ({
 }) => {
   const { buyer, order } = await createReturnScenario(shop);
   const page = await openApp(buyer, `/orders/${order.id}`);
-  await expect(getButton(page, 'Request a return')).toBeVisible();
+  await expect(getExactButton(page, 'Request a return')).toBeVisible();
 
   await shop.moveClock(8 * DAY_MS);
   await page.reload();
   await expect(page.getByText('The time to ask for a return ended')).toBeVisible();
-  await expect(getButton(page, 'Request a return')).toBeHidden();
+  await expect(getExactButton(page, 'Request a return')).toBeHidden();
 });
 
 test('acceptance 10: a settled return shows refunded for all that was paid', async ({
@@ -53,23 +53,23 @@ test('an appealed cash return is refunded with an advance', async ({ shop, openA
   const { id } = await shop.rejectReturn(await shop.requestReturn(parcelId, { qty: 2 }));
   const buyerPage = await openApp(buyer, `/returns/${id}`);
   await expect(buyerPage.getByText('The seal is broken.')).toBeVisible();
-  await getButton(buyerPage, 'Appeal to Fyeka').click();
+  await getExactButton(buyerPage, 'Appeal to Fyeka').click();
   await buyerPage.getByLabel('Why do you disagree?').fill('It came unsealed.');
-  await getButton(buyerPage, 'Send appeal').click();
+  await getExactButton(buyerPage, 'Send appeal').click();
   await expect(buyerPage.getByText('Fyeka is looking into it')).toBeVisible();
 
   const operatorPage = await openApp(operator, '/admin/queue/disputes');
-  await getButton(operatorPage, 'Decide').click();
+  await getExactButton(operatorPage, 'Decide').click();
   await expect(operatorPage.getByText('It came unsealed.')).toBeVisible();
-  await getButton(operatorPage, 'Decide').click();
+  await getExactButton(operatorPage, 'Decide').click();
   await operatorPage.getByRole('radio', { name: 'Refund TSh 8,300 now' }).click();
-  await getButton(operatorPage, 'Confirm decision').click();
-  await getButton(operatorPage, 'Open').click();
-  await getButton(operatorPage, 'Settle refund').click();
+  await getExactButton(operatorPage, 'Confirm decision').click();
+  await getExactButton(operatorPage, 'Open').click();
+  await getExactButton(operatorPage, 'Settle refund').click();
   await operatorPage.getByLabel('Receipt number').fill('QGH7K2LM90');
-  await expect(getButton(operatorPage, 'Mark sent · TSh 8,300')).toBeDisabled();
+  await expect(getExactButton(operatorPage, 'Mark sent · TSh 8,300')).toBeDisabled();
   await operatorPage.getByRole('switch', { name: 'Fyeka advances TSh 8,300' }).click();
-  await getButton(operatorPage, 'Mark sent · TSh 8,300').click();
+  await getExactButton(operatorPage, 'Mark sent · TSh 8,300').click();
 
   await expect(buyerPage.getByText('Refunded TSh 8,300')).toBeVisible();
 });
@@ -99,43 +99,43 @@ test('an order from two stores goes from shipping to a part refund', async ({ sh
   ]);
 
   await test.step('one store ships and the other cancels', async () => {
-    await getButton(sellerPage, 'Mark shipped').click();
-    await getButton(sellerPage, 'Confirm shipment').click();
-    await getButton(headsetSellerPage, 'Cancel parcel').click();
+    await getExactButton(sellerPage, 'Mark shipped').click();
+    await getExactButton(sellerPage, 'Confirm shipment').click();
+    await getExactButton(headsetSellerPage, 'Cancel parcel').click();
     await headsetSellerPage.getByRole('radio', { name: 'Out of stock' }).click();
     await expect(headsetSellerPage.getByText('Fyeka will refund TSh 27,000')).toBeVisible();
-    await getButton(headsetSellerPage, 'Cancel this parcel').click();
+    await getExactButton(headsetSellerPage, 'Cancel this parcel').click();
     await expect(buyerPage.getByText('Refund due: TSh 27,000')).toBeVisible();
   });
 
   await test.step('the buyer confirms the delivery and reviews it', async () => {
-    await getButton(buyerPage, 'Confirm received').click();
-    await getButton(buyerPage, 'Yes, I have it').click();
+    await getExactButton(buyerPage, 'Confirm received').click();
+    await getExactButton(buyerPage, 'Yes, I have it').click();
     await buyerPage.getByRole('button', { name: 'Write a review' }).click();
     await buyerPage.getByRole('radio', { name: /^4/ }).click();
     await buyerPage.getByLabel('Your review').fill('Good, but two bottles leaked.');
-    await getButton(buyerPage, 'Post review').click();
+    await getExactButton(buyerPage, 'Post review').click();
     await expect(buyerPage.getByText('Reviewed')).toBeVisible();
   });
 
   await test.step('the buyer asks to return 2 of 20', async () => {
-    await getButton(buyerPage, 'Request a return').click();
+    await getExactButton(buyerPage, 'Request a return').click();
     await buyerPage.getByRole('textbox', { name: 'Quantity to return' }).fill('2');
     await buyerPage.getByRole('radio', { name: 'Arrived damaged' }).click();
-    await getButton(buyerPage, 'Send request · TSh 8,300').click();
+    await getExactButton(buyerPage, 'Send request · TSh 8,300').click();
     await expect(buyerPage.getByText('Waiting for the store')).toBeVisible();
   });
 
   await test.step('the seller approves and receives the return', async () => {
     await sellerPage.goto('/seller/returns');
     await expect(getVisibleText(sellerPage, 'Refund TSh 8,300')).toBeVisible();
-    await getButton(sellerPage, 'Decide').click();
-    await getButton(sellerPage, 'Approve').click();
-    await getButton(sellerPage, 'Approve return').click();
+    await getExactButton(sellerPage, 'Decide').click();
+    await getExactButton(sellerPage, 'Approve').click();
+    await getExactButton(sellerPage, 'Approve return').click();
     await expect(buyerPage.getByText('Send the goods back')).toBeVisible();
-    await getButton(sellerPage, 'Mark received').click();
+    await getExactButton(sellerPage, 'Mark received').click();
     await sellerPage.getByRole('radio', { name: 'Yes, back into stock' }).click();
-    await getButton(sellerPage, 'Confirm receipt').click();
+    await getExactButton(sellerPage, 'Confirm receipt').click();
     await sellerPage.getByRole('button', { name: 'View order' }).click();
     await expect(sellerPage.getByText('TSh 71,100')).toBeVisible();
   });

@@ -1,14 +1,11 @@
 import { SIGN_IN_MAX_FAILURES } from '@fyeka/domain/limits';
+import { getButton } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { restartOffline } from './support/network.js';
 import { signUp } from './support/signIn.js';
 
 const TYPED_PHONE = '0712 345 678';
 const STORED_PHONE = '+255712345678';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name });
-}
 
 function readStoredText(page) {
   return page.evaluate(() => JSON.stringify(window.localStorage));

@@ -1,4 +1,5 @@
 import { formatCode } from '@fyeka/domain/text';
+import { getButton } from './support/controls.js';
 import { expect, test as base } from './support/fixtures.js';
 import { goOffline } from './support/network.js';
 import { signUp } from './support/signIn.js';
@@ -13,7 +14,6 @@ const test = base.extend({
   campaign: async ({ shop, owner, product }, use) => use(await shop.createCampaign(owner, product)),
 });
 
-const getButton = (page, name) => page.getByRole('button', { name });
 const getSlashButton = (page) => getButton(page, 'Slash TSh 10,000');
 const getExactText = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getCommissionAmount, getCommissionConfirmTime } from '@fyeka/domain/commission';
-import { findPayoutProblem, getDebtAmount, getPayableAmount } from '@fyeka/domain/payouts';
+import { findPayoutProblem, getPayableAmount } from '@fyeka/domain/payouts';
+import { getDebtAmount } from '@fyeka/domain/store';
 
 function buildParcel(fields) {
   const lines = [{ qty: 1, returnedQty: 0, paidGoodsAmount: 100_000 }];

@@ -149,12 +149,18 @@ test('Home lists the official stores', async () => {
   assert.deepEqual(listIds(officialStores), [officialSeller.storeId]);
 });
 
-test('saved products are newest first, and a hidden one reveals only its id', async () => {
+test('saved products are newest first', async () => {
   const shopper = await shop.createShopper();
   await Promise.all([saveItem(shopper, 'baby0', 1), saveItem(shopper, 'hidden', 2)]);
   const { items } = await shop.call(shopper, 'listSavedProducts');
   assert.deepEqual(listIds(items), ['hidden', 'baby0']);
-  assert.deepEqual(items[0], { id: 'hidden', isUnavailable: true });
+});
+
+test('a saved product that is hidden reveals only its id', async () => {
+  const shopper = await shop.createShopper();
+  await saveItem(shopper, 'hidden', 1);
+  const { items } = await shop.call(shopper, 'listSavedProducts');
+  assert.deepEqual(items, [{ id: 'hidden', isUnavailable: true }]);
 });
 
 test('a guest has no saved products', async () => {

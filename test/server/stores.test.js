@@ -54,11 +54,16 @@ test('the owner is told of each change of status once', async () => {
   assert.deepEqual(items.map(({ kind }) => kind).sort(), ['storeApproved', 'storeSuspended']);
 });
 
-test('a declined applicant is told, and the note stays out of the public store', async () => {
+test('a declined applicant is notified', async () => {
   const applicant = await createApplicant();
   await reviewStore(applicant, { status: 'declined', note: 'No answer.' });
   const [item] = await shop.listDocuments(`profiles/${applicant.id}/inbox`);
   assertFields(item, { kind: 'storeDeclined' });
+});
+
+test('the note of a declined application stays out of the public store', async () => {
+  const applicant = await createApplicant();
+  await reviewStore(applicant, { status: 'declined', note: 'No answer.' });
   assertFields(await shop.getDocument(`stores/${applicant.storeId}`), {
     status: 'declined',
     note: undefined,

@@ -46,7 +46,7 @@ export async function seedDemoData(demo) {
     // because the emulator locks a whole collection for a query in a transaction.
     const products = {};
     for (const { key, seller, category, fields } of listings.toSorted(
-      (a, b) => b.index - a.index,
+      (first, second) => second.index - first.index,
     )) {
       const categoryId = subcategoryIds[category] ?? category;
       products[key] = await demo.createProduct(seller, { ...fields, categoryId });

@@ -15,10 +15,12 @@ export async function getGatewayPayment(db, reference) {
 /** Returns the payments that await a result, newest first. */
 export async function listPendingPayments(db) {
   const snapshot = await db.collection(COLLECTION).where('status', '==', 'pending').get();
-  return snapshot.docs.map((document) => document.data()).sort((a, b) => b.startedAt - a.startedAt);
+  return snapshot.docs
+    .map((document) => document.data())
+    .sort((first, second) => second.startedAt - first.startedAt);
 }
 
-/** Returns a PaymentGateway whose payments stay pending until `settlePayment` decides them. */
+/** Returns a PaymentGateway whose payments stay pending until `recordPaymentResult` is called. */
 export function createDevGateway({ db, clock, deskUrl }) {
   return {
     methods: {

@@ -31,7 +31,7 @@ export async function readLatestCode(db, contact) {
   const snapshot = await db.collection(COLLECTION).where('to', '==', to).get();
   // `sentAt` follows the movable clock, so it does not give the order of sending.
   return snapshot.docs
-    .toSorted((a, b) => a.createTime.toMillis() - b.createTime.toMillis())
+    .toSorted((first, second) => first.createTime.toMillis() - second.createTime.toMillis())
     .map((document) => extractCode(document.get('body')))
     .findLast(Boolean);
 }

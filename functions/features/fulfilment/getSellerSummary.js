@@ -1,6 +1,7 @@
 import { MAX_COUNTED_DOCUMENTS } from '@fyeka/domain/cappedCount';
 import { LOW_STOCK_THRESHOLD } from '@fyeka/domain/listing';
-import { getDebtAmount, getPayableAmount } from '@fyeka/domain/payouts';
+import { getPayableAmount } from '@fyeka/domain/payouts';
+import { getDebtAmount } from '@fyeka/domain/store';
 import { DAY_MS, getLocalDate, getStartOfDay } from '@fyeka/domain/time';
 import { countDocuments, getDocument, sumField } from '../../core/documents.js';
 

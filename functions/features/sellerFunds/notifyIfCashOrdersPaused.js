@@ -1,5 +1,4 @@
-import { getDebtAmount } from '@fyeka/domain/payouts';
-import { canAcceptCash } from '@fyeka/domain/store';
+import { canAcceptCash, getDebtAmount } from '@fyeka/domain/store';
 import { notifyProfile } from '../inbox/notifyProfile.js';
 import { describeCashOrdersPaused } from './notifications.js';
 

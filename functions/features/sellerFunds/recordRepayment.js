@@ -1,4 +1,5 @@
-import { findRepaymentProblems, getDebtAmount } from '@fyeka/domain/payouts';
+import { findRepaymentProblems } from '@fyeka/domain/payouts';
+import { getDebtAmount } from '@fyeka/domain/store';
 import { createRefusal, throwIfProblem } from '../../core/refusal.js';
 import { runTransaction } from '../../core/transaction.js';
 import { notifyProfile } from '../inbox/notifyProfile.js';

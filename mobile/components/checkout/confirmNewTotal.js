@@ -1,6 +1,7 @@
 import { indexById } from '@fyeka/domain/collections';
 import { t } from 'i18next';
 
+import { formatFlashAllowance } from '../cart/formatFlashAllowance';
 import { getLineName } from '../cart/getLineName';
 import { confirmAction } from '../ui/confirmAction';
 
@@ -16,9 +17,7 @@ function describeLineChange(line, serverLine, catalog) {
   );
   const allowance = serverLine.exceededFlashAllowance;
   if (!change || allowance === null) return change;
-  const cause =
-    allowance > 0 ? t('cart.advice.flashAllowance', { allowance }) : t('cart.advice.flashUsedUp');
-  return `${change} ${cause}`;
+  return `${change} ${formatFlashAllowance(allowance)}`;
 }
 
 /** Lists how `serverQuote` differs from the `quote` on screen, and asks whether to order anyway. */

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useCartActions, useCartLineCount } from '../../hooks/useCart';
@@ -12,7 +12,6 @@ const MAX_SUMMARY_COUNT = 2;
 
 function VoucherBanner({ voucher, showDetails, opensCart }) {
   const { t } = useTranslation();
-  const router = useRouter();
   const { applyVoucherCode } = useCartActions();
   const hasCartLines = useCartLineCount() > 0;
   const isInCart = useCartStore((state) => state.voucherCode === voucher.code);

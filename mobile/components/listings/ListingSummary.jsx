@@ -39,7 +39,7 @@ export default function ListingSummary({ listing }) {
           {status && <Pill tone={STATUS_TONES[status]} label={t(`listings.status.${status}`)} />}
         </Row>
         <Text variant="caption" color="secondary">
-          {[formatStock(t, listing), listing.sku].filter(Boolean).join(' · ')}
+          {[formatStock(listing), listing.sku].filter(Boolean).join(' · ')}
         </Text>
       </Column>
     </Row>

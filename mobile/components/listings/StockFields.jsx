@@ -39,7 +39,7 @@ function VariantRow({ control, index, storedVariant, onRemove }) {
         name={`variants.${index}.name`}
         label={t('listings.variants.name')}
         placeholder={t('listings.variants.namePlaceholder')}
-        hint={storedVariant && formatStock(t, storedVariant)}
+        hint={storedVariant && formatStock(storedVariant)}
       />
       {!storedVariant && (
         <QuantityField
@@ -66,7 +66,7 @@ export default function StockFields({ control, product }) {
     <Card gap="md">
       {product && (
         <Row wrap justify="space-between">
-          <Text variant="bodyStrong">{formatStock(t, product)}</Text>
+          <Text variant="bodyStrong">{formatStock(product)}</Text>
           <Button
             variant="link"
             label={t('listings.stock.change')}

@@ -72,7 +72,7 @@ export default function StockSheet({ listing, onClose }) {
     const hasPreview = difference > 0 && newStock >= holder.reserved;
     return hasPreview
       ? t('listings.stock.preview', { stock: holder.stock, newStock })
-      : formatStock(t, holder);
+      : formatStock(holder);
   }
 
   return (

@@ -3,6 +3,7 @@ import { parseLocalDateTime } from '@fyeka/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import { formatDayAndMonth } from '../../lib/dates';
+import { formatWeekday } from '../today/formatWeekday';
 import BarChart from '../ui/BarChart';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -20,7 +21,7 @@ export default function DailyChartCard({ days, field, formatValue }) {
   const formatLabel = (date) =>
     days.length > MAX_WEEKDAY_LABELS
       ? formatDayAndMonth(parseLocalDateTime(date))
-      : t(`today.weekdays.${new Date(date).getUTCDay()}`);
+      : formatWeekday(date);
   const points = days.map((day) => ({ label: formatLabel(day.id), value: day[field] }));
 
   return (

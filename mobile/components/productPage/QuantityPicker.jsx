@@ -1,6 +1,7 @@
 import { getMinimumQty } from '@fyeka/domain/pricing';
 import { useTranslation } from 'react-i18next';
 
+import { formatFlashAllowance } from '../cart/formatFlashAllowance';
 import Column from '../ui/Column';
 import ListItem from '../ui/ListItem';
 import Notice from '../ui/Notice';
@@ -83,14 +84,7 @@ export default function QuantityPicker({ product, selection }) {
           {t('product.minimumOrder', { units: formatUnits(getMinimumQty(product)) })}
         </Text>
       )}
-      {allowance !== undefined && (
-        <Notice
-          tone="slash"
-          message={t(allowance > 0 ? 'cart.advice.flashAllowance' : 'cart.advice.flashUsedUp', {
-            allowance,
-          })}
-        />
-      )}
+      {allowance !== undefined && <Notice tone="slash" message={formatFlashAllowance(allowance)} />}
     </Column>
   );
 }

@@ -7,16 +7,8 @@ import Field from '../ui/form/Field';
 import PickerButton from '../ui/form/PickerButton';
 import ProductPickerSheet from './ProductPickerSheet';
 
-/** Picks a product that is on sale; the form value is its id. `onChange` receives the id. */
-export default function ProductPickerField({
-  control,
-  name,
-  rules,
-  label,
-  hint,
-  disabled,
-  onChange,
-}) {
+/** Picks a product that is on sale; the form value is its id. */
+export default function ProductPickerField({ control, name, rules, label, hint }) {
   const { t } = useTranslation();
   const {
     field: { ref, ...field },
@@ -32,7 +24,6 @@ export default function ProductPickerField({
     setPickedCard(card);
     setIsOpen(false);
     field.onChange(card.id);
-    onChange?.(card.id);
   }
 
   return (
@@ -43,7 +34,6 @@ export default function ProductPickerField({
         placeholder={t('productPicker.placeholder')}
         icon="search"
         isInvalid={fieldState.invalid}
-        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       <ProductPickerSheet visible={isOpen} onSelect={selectCard} onClose={() => setIsOpen(false)} />

@@ -1,5 +1,4 @@
-import { getDebtAmount } from '@fyeka/domain/payouts';
-import { canAcceptCash } from '@fyeka/domain/store';
+import { canAcceptCash, getDebtAmount } from '@fyeka/domain/store';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

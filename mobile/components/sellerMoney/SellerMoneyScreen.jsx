@@ -1,5 +1,5 @@
 import { RETURN_WINDOW_DAYS } from '@fyeka/domain/limits';
-import { getDebtAmount } from '@fyeka/domain/payouts';
+import { getDebtAmount } from '@fyeka/domain/store';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 

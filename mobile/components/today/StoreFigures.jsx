@@ -10,12 +10,13 @@ import Row from '../ui/Row';
 import StatCard from '../ui/StatCard';
 import Text from '../ui/Text';
 import ValueRow from '../ui/ValueRow';
+import { formatWeekday } from './formatWeekday';
 
 function SalesCard({ dailySales }) {
   const { t } = useTranslation();
   const totalSales = sumBy(dailySales, (day) => day.amount);
   const points = dailySales.map(({ date, amount }) => ({
-    label: t(`today.weekdays.${new Date(date).getUTCDay()}`),
+    label: formatWeekday(date),
     value: amount,
   }));
   return (

@@ -11,7 +11,6 @@ import Text from './Text';
 const TICK_INTERVAL_MS = 1000;
 const VARIANTS = {
   slash: { boxColor: 'slash', digitColor: 'inverse' },
-  brand: { boxColor: 'brand', digitColor: 'inverse' },
   onHero: { boxColor: 'inverse', digitColor: 'slash' },
 };
 
@@ -20,26 +19,21 @@ function formatClockParts(seconds) {
   return parts.map((part) => String(part).padStart(2, '0'));
 }
 
-/** `getTime` returns the current epoch milliseconds. `onEnd` is called once for each `endsAt`. */
-export default function Countdown({ endsAt, getTime = Date.now, onEnd, variant = 'slash' }) {
+/** `getTime` returns the current epoch milliseconds. */
+export default function Countdown({ endsAt, getTime = Date.now, variant = 'slash' }) {
   const { t } = useTranslation();
   const [now, setNow] = useState(getTime);
   const remainingSeconds = Math.max(
     0,
     differenceInSeconds(endsAt, now, { roundingMethod: 'ceil' }),
   );
-  const hasEnded = remainingSeconds === 0;
 
   const updateNow = useEffectEvent(() => setNow(getTime()));
-  const notifyEnd = useEffectEvent(() => onEnd?.());
 
   useEffect(() => {
     const intervalId = setInterval(() => updateNow(), TICK_INTERVAL_MS);
     return () => clearInterval(intervalId);
   }, []);
-  useEffect(() => {
-    if (hasEnded) notifyEnd();
-  }, [hasEnded, endsAt]);
 
   const parts = formatClockParts(remainingSeconds);
   const { boxColor, digitColor } = VARIANTS[variant];

@@ -4,7 +4,7 @@ import FittedText from './FittedText';
 import Text from './Text';
 
 /** Belongs in a `<Row wrap gap="md" align="stretch">`. */
-export default function StatCard({ label, value, hint, color, onPress }) {
+export default function StatCard({ label, value, color, onPress }) {
   return (
     <Card gap="xxs" onPress={onPress} style={styles.card}>
       <Text variant="caption" color="secondary">
@@ -13,11 +13,6 @@ export default function StatCard({ label, value, hint, color, onPress }) {
       <FittedText variant="figure" color={color}>
         {value}
       </FittedText>
-      {hint ? (
-        <Text variant="caption" color="secondary">
-          {hint}
-        </Text>
-      ) : null}
     </Card>
   );
 }
