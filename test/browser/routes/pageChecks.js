@@ -11,8 +11,9 @@ export function findHorizontalOverflow() {
     const isScrolled = ['auto', 'scroll'].includes(parentStyle.overflowX);
     const isOutOfFlow =
       ['absolute', 'fixed'].includes(style.position) || style.transform !== 'none';
-    if (isScrolled || isOutOfFlow || parentStyle.textOverflow === 'ellipsis') return false;
-    if (parentStyle.display === 'contents') return false;
+    if (isScrolled || isOutOfFlow || parentStyle.display === 'contents') return false;
+    // Nested text wraps with its parent, but its box includes the space that hangs past a line's end.
+    if (style.display === 'inline') return false;
 
     const box = element.getBoundingClientRect();
     const parentBox = element.parentElement.getBoundingClientRect();
