@@ -29,7 +29,6 @@ const EMOJI_CODE_POINTS = {
   inbox: '1f514',
   lock: '1f512',
   money: '1f4b0',
-  offline: '1f4e1',
   orders: '1f4e6',
   saved: '1f49c',
   scissors: '2702-fe0f',

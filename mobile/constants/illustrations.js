@@ -19,7 +19,6 @@ export const ILLUSTRATIONS = {
   inbox: require('../assets/illustrations/inbox.webp'),
   lock: require('../assets/illustrations/lock.webp'),
   money: require('../assets/illustrations/money.webp'),
-  offline: require('../assets/illustrations/offline.webp'),
   orders: require('../assets/illustrations/orders.webp'),
   saved: require('../assets/illustrations/saved.webp'),
   scissors: require('../assets/illustrations/scissors.webp'),

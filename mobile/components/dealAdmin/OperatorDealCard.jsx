@@ -95,7 +95,7 @@ function StopButton({ type, deal }) {
   return (
     <Button
       size="small"
-      variant="secondary"
+      variant="danger"
       label={t('dealAdmin.stop.action')}
       aria-label={`${t('dealAdmin.stop.action')}: ${name}`}
       loading={stopDeal.isPending}

@@ -18,7 +18,6 @@ import { useActionForm } from '../../hooks/useActionForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequestReturn } from '../../hooks/useReturns';
 import { useUploadTracker } from '../../hooks/useUploadTracker';
-import { reportError } from '../../lib/errors';
 import OfflineNotice from '../account/OfflineNotice';
 import { useFormDraft } from '../app/useFormDraft';
 import PhotoField from '../media/PhotoField';
@@ -31,9 +30,6 @@ import Text from '../ui/Text';
 import { useDiscardGuard } from '../ui/useDiscardGuard';
 import ValueRow from '../ui/ValueRow';
 import ReturnLinesField from './ReturnLinesField';
-
-// These fields cannot take the focus, so their errors may be scrolled out of view.
-const UNFOCUSABLE_FIELDS = ['lines', 'reason'];
 
 function getSelectedLines(returnableLines, quantities, reason) {
   const getQty = (line) =>
@@ -50,12 +46,6 @@ export default function ReturnForm({ parcel, header }) {
   const [requestId] = useState(randomUUID);
   const returnableLines = parcel.lines.filter((line) => getReturnableQty(line) > 0);
 
-  function checkRequest(request) {
-    const problems = findReturnRequestProblems(parcel, request);
-    if (UNFOCUSABLE_FIELDS.includes(problems[0]?.field)) reportError(problems[0]);
-    return problems;
-  }
-
   const form = useActionForm({
     defaultValues: {
       lines: returnableLines.length === 1 ? { [returnableLines[0].id]: 1 } : {},
@@ -70,7 +60,7 @@ export default function ReturnForm({ parcel, header }) {
       parcelId: parcel.id,
       lines: getSelectedLines(returnableLines, values.lines, values.reason),
     }),
-    check: checkRequest,
+    check: (request) => findReturnRequestProblems(parcel, request),
     action: useRequestReturn(),
     onSuccess: ({ returnId }) => {
       disableGuard();

@@ -20,6 +20,8 @@ const MAX_TILE_COUNT = 6;
 function OfferStrip() {
   const { t } = useTranslation();
   const offers = useSlashOffers();
+  // The Deals screen already says that the app is offline.
+  if (!offers.data && offers.fetchStatus === 'paused') return null;
   return (
     <>
       <SectionHeader

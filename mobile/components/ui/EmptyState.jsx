@@ -2,11 +2,16 @@ import { StyleSheet } from 'react-native';
 import { MAX_WIDTHS, RADIUS, SPACE, TONES } from '../../constants/theme';
 import Button from './Button';
 import Column from './Column';
+import Icon from './Icon';
 import Illustration from './Illustration';
 import Text from './Text';
 
+const CIRCLE_SIZE = 120;
+const ICON_SIZE = 56;
+
 export default function EmptyState({
   illustration,
+  icon,
   tone = 'brand',
   title,
   message,
@@ -16,8 +21,16 @@ export default function EmptyState({
 }) {
   return (
     <Column gap="lg" align="center" justify="center" style={styles.state}>
-      <Column padding="xl" style={[styles.circle, { backgroundColor: TONES[tone].tint }]}>
-        <Illustration name={illustration} />
+      <Column
+        align="center"
+        justify="center"
+        style={[styles.circle, { backgroundColor: TONES[tone].tint }]}
+      >
+        {icon ? (
+          <Icon name={icon} size={ICON_SIZE} tone={tone} />
+        ) : (
+          <Illustration name={illustration} />
+        )}
       </Column>
       <Column gap="xs" style={styles.text}>
         <Text variant="heading" align="center">
@@ -46,7 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xl,
   },
-  circle: { borderRadius: RADIUS.round },
+  circle: { width: CIRCLE_SIZE, height: CIRCLE_SIZE, borderRadius: RADIUS.round },
   text: { alignSelf: 'stretch' },
   action: { paddingHorizontal: SPACE.xl },
 });

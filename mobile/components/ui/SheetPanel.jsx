@@ -47,7 +47,7 @@ export default function SheetPanel({
       ]}
     >
       <Row style={styles.titleRow}>
-        <Text flex variant="heading">
+        <Text flex variant="heading" style={styles.title}>
           {title}
         </Text>
         <IconButton icon="close" color="secondary" label={t('common.close')} onPress={onClose} />
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flexGrow: 1 },
   titleRow: { padding: SPACE.sm, paddingLeft: SPACE.lg },
+  title: { paddingVertical: SPACE.sm },
   header: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
   footer: {

@@ -3,16 +3,17 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { COLORS, MAX_FONT_SCALE, TONES, TYPE } from '../../constants/theme';
 
 const ROLES = { title: 'heading', heading: 'heading' };
+const FIGURE_PATTERN = /TSh \d|\b0\d{3} \d{3} \d{3}\b/g;
 const LONE_AMOUNT_PATTERN = /^\S?TSh [\d,]+$/;
 
 /**
- * Keeps each amount in a sentence on one line with a no-break space. Doing so at display time leaves
- * shared, exported and SMS text with a plain space. A lone amount only wraps when it can't fit, and
- * then must break after the currency instead of between digits.
+ * Keeps each amount and phone number on one line with no-break spaces. Doing so at display time
+ * leaves shared, exported and SMS text with plain spaces. A lone amount only wraps when it can't fit,
+ * and then must break after the currency instead of between digits.
  */
-function bindCurrency(child) {
+function bindFigures(child) {
   if (typeof child !== 'string' || LONE_AMOUNT_PATTERN.test(child)) return child;
-  return child.replace(/TSh (?=\d)/g, 'TSh\u00A0');
+  return child.replace(FIGURE_PATTERN, (figure) => figure.replaceAll(' ', '\u00A0'));
 }
 
 /** `color` is a key of COLORS. `tone` is a key of TONES, for text on that tone's tint. */
@@ -41,7 +42,7 @@ export default function Text({
       ]}
       {...props}
     >
-      {Array.isArray(children) ? Children.map(children, bindCurrency) : bindCurrency(children)}
+      {Array.isArray(children) ? Children.map(children, bindFigures) : bindFigures(children)}
     </NativeText>
   );
 }

@@ -10,3 +10,8 @@ test('lets a lone amount break after its currency', () => {
   render(<Text>TSh 5,000</Text>);
   expect(screen.toJSON().children).toEqual(['TSh 5,000']);
 });
+
+test('binds the digit groups of a phone number', () => {
+  render(<Text>Call 0754 000 900</Text>);
+  expect(screen.toJSON().children).toEqual(['Call 0754\u00A0000\u00A0900']);
+});
