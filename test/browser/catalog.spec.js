@@ -31,6 +31,7 @@ test('a declined applicant reads the reason and applies again', async ({ shop, o
   await getButton(operatorPage, 'Decline').click();
   await getInput(operatorPage, 'Reason').fill('Use your trading name.');
   await getButton(operatorPage, 'Decline application').click();
+  await expect(operatorPage.getByText('Declined', { exact: true })).toBeVisible();
 
   const page = await openApp(applicant, '/open-store');
   await expect(page.getByText('Reason: Use your trading name.')).toBeVisible();
