@@ -1,4 +1,4 @@
-/** The iOS permission prompts, by language and Info.plist key. Android words its own. */
+/** The iOS permission prompts, by language and Info.plist key. Android supplies its own. */
 const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription: 'Fyeka uses the camera to photograph items that you return.',

@@ -13,7 +13,7 @@ import { TransactionReader } from './TransactionReader.js';
 import { WriteBuffer } from './WriteBuffer.js';
 
 /**
- * What one task came to: `error`, or the other properties.
+ * The result of one task: `error`, or the other properties.
  * @typedef {object} Outcome
  * @property {Error} [error]
  * @property {*} [result]

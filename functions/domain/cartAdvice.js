@@ -21,14 +21,14 @@ function getFlashAdvice(line, product, productQty) {
 function findTierAdvice(line, product, productQty) {
   const { minQty, unitPrice, missingQty } = line.nextTier;
   const suggestedQty = line.qty + missingQty;
-  // A buyer who already has a wholesale price is not urged to more than double the order.
+  // At a wholesale price, a tier that would more than double `productQty` is not suggested.
   const isRelevant = line.priceSource === 'retail' || missingQty <= productQty;
   const isInStock = suggestedQty <= getAvailableStock(product, line.variantId);
   return isRelevant && isInStock ? { kind: 'nextTier', minQty, unitPrice, suggestedQty } : null;
 }
 
 /**
- * Returns what to tell the buyer about `line`, one of the priced `lines`, or null. `suggestedQty`
+ * Returns the advice for `line`, one of the priced `lines`, or null. `suggestedQty`
  * is the quantity that acts on it: 0 removes the line, and null means that none does.
  */
 export function findLineAdvice(line, lines, product) {

@@ -4,7 +4,7 @@ import { groupBy, sumBy } from './collections.js';
 export const MAX_CHOSEN_INTERESTS = 50;
 
 const SOURCE_WEIGHTS = { chosen: 3, bought: 2, saved: 1 };
-// Keeps one category from crowding the others out of the feed.
+// Caps one category's share of the feed.
 const MAX_WEIGHT = 6;
 
 /**

@@ -59,7 +59,7 @@ function findOptionalTextProblem(field, text) {
   );
 }
 
-// At or below the commission, a seller and an earner could profit from sham orders.
+// At or below the commission, a seller and an earner could profit from fraudulent orders.
 function findPlatformFeeProblem(field, percent) {
   if (percent <= COMMISSION_PERCENT) {
     return { reason: 'feeNotAboveCommission', field, commissionPercent: COMMISSION_PERCENT };

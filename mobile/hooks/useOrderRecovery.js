@@ -13,7 +13,7 @@ export function useUnansweredAttempt() {
   return useCheckoutStore((state) => (state.isSending ? null : state.attempt));
 }
 
-/** After a lost reply or a restart, asks until it knows whether the order exists, and shows that. */
+/** After a lost reply or a restart, retries `closeOrderRequest` and shows its outcome. */
 export function useOrderRecovery() {
   const pathname = usePathname();
   const isAuthResolved = useAccountStore((state) => state.isAuthResolved);

@@ -17,7 +17,7 @@ function handleProfile(profile) {
   update.catch(logSyncFailure);
 }
 
-/** Keeps the stored profile, and the language in it, in step with the server. */
+/** Keeps the stored profile, and the language in it, in sync with the server. */
 export function useProfileSync() {
   const isOnline = useIsOnline();
   const canStartBackgroundWork = useCanStartBackgroundWork();

@@ -22,7 +22,7 @@ function toServerError(error) {
   return new ServerError({ reason: 'unknown' }, error);
 }
 
-/** Exponential backoff with jitter, so that contending clients do not retry in step. */
+/** Exponential backoff with jitter, so that contending clients do not retry simultaneously. */
 function waitBeforeRetry(attempt) {
   const delayMs = RETRY_BASE_DELAY_MS * 2 ** (attempt - 1) * (1 + Math.random());
   return new Promise((resolve) => setTimeout(resolve, delayMs));

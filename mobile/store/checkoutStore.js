@@ -55,7 +55,7 @@ export function finishAttempt(attempt, orderId) {
 
 /**
  * Places `order`, the input of `placeOrder` without its `requestId`. Rejects with a refusal.
- * Resolves to the order's id, or to null if no answer came: `useOrderRecovery` then takes over.
+ * Resolves to the order's id, or to null without a response: `useOrderRecovery` then resolves it.
  */
 export async function submitOrder(order, { isFromCart }) {
   if (useCheckoutStore.getState().attempt) return null;

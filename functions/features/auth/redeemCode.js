@@ -25,7 +25,7 @@ function recordFailure(transaction, contact, state) {
 }
 
 /**
- * Uses up a one-time code, and returns the result of `onVerified(transaction, contact)`,
+ * Consumes a one-time code, and returns the result of `onVerified(transaction, contact)`,
  * which runs in the same transaction.
  */
 export async function redeemCode(context, { challengeId, code }, onVerified) {

@@ -59,7 +59,7 @@ async function storeChallenge(transaction, { contact, challengeId, code, limits 
   return resendAt;
 }
 
-/** Lets the user ask again at once. An outage must not use up the allowances of the whole day. */
+/** Clears `resendAt`, and releases the daily limits so that an outage does not exhaust them. */
 function allowResend(context, contact, { mayBeDelivered }) {
   const statePath = getSignInStatePath(context.config, contact);
   const dailyLimits = getSendingLimits(context, contact).filter(

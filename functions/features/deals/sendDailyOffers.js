@@ -25,7 +25,7 @@ async function notifyOncePerDay(transaction, profileId, notification) {
   if (isSubscribed && !isSentToday) notifyProfile(transaction, profileId, notification);
 }
 
-/** Tells each account that chose offers about the live deals, at most once a day. */
+/** Notifies each account that subscribes to offers of the live deals, at most once a day. */
 export async function sendDailyOffers(context) {
   const deals = await findFeaturedDeals(context);
   if (!deals.sale && !deals.voucher) return { processedCount: 0, failedCount: 0 };

@@ -23,7 +23,7 @@ function scheduleNextCheck(context, paymentId) {
   );
 }
 
-/** Asks the gateway about payments whose callback has not arrived. */
+/** Polls the gateway for payments whose callback has not arrived. */
 export function checkPendingPayments(context) {
   const query = context.db.collection('payments').where('nextCheckAt', '<=', context.now);
   async function checkPayment(payment) {

@@ -28,7 +28,7 @@ export async function applyGatewayResult(context, payment, gatewayResult) {
   });
 }
 
-/** Asks the gateway about `payment` and applies the answer. */
+/** Queries the status of `payment` at the gateway, and applies the result. */
 export async function checkGatewayStatus(context, payment) {
   const { config, services } = context;
   const identity = { reference: payment.id, providerRef: payment.providerRef };
@@ -38,7 +38,7 @@ export async function checkGatewayStatus(context, payment) {
 
 async function handleStartError(context, payment, error) {
   logger.error(`PaymentGateway.start failed for payment ${payment.id}.`, error);
-  // After a timeout the PIN prompt may still arrive: silence is pending, never failed.
+  // After a timeout the PIN prompt may still arrive, so the payment stays pending.
   if (error instanceof TimeoutError) return;
   // `nextCheckAt` stays set, so money that arrives in spite of the error is still found.
   await runOrderTransaction(

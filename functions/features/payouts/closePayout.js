@@ -47,7 +47,7 @@ export function settlePayout(context, { payoutId, receipt }) {
   });
 }
 
-/** Records that a payout could not be sent, and puts its amount back. A repeat does nothing. */
+/** Records that a payout could not be sent, and restores the balance. A repeat does nothing. */
 export function failPayout(context, { payoutId, note }) {
   throwIfProblem(findPayoutFailureProblem({ note }));
   return runPayoutTransaction(context, payoutId, (transaction, payout) => {

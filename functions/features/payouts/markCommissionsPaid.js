@@ -5,7 +5,7 @@ export const COMMISSION_PAGE_SIZE = 200;
 
 /**
  * Marks one page of a settled `payout`'s commissions paid, and returns whether more may remain.
- * A lower `payoutSequence` belongs to a failed payout, whose amount this one took over.
+ * A lower `payoutSequence` belongs to a failed payout, whose amount this one includes.
  */
 export async function markCommissionPagePaid(transaction, payout) {
   const commissions = await transaction.list(

@@ -24,7 +24,7 @@ export function withdrawReturn(context, { returnId }) {
   });
 }
 
-/** Takes a seller's rejection to the operator. */
+/** Escalates a seller's rejection to the operator. */
 export function appealReturn(context, { returnId, note }) {
   throwIfProblem(findAppealProblem({ note }));
   return runBuyerTransaction(context, returnId, (transaction, returnRequest) => {

@@ -7,7 +7,7 @@ async function closeRejectedReturn(transaction, returnRequest) {
   await updateParcelCounters(transaction, returnRequest, 'closed');
 }
 
-/** Closes the rejections that were not appealed in time, which frees the money they held back. */
+/** Closes the rejections that were not appealed in time, which unblocks their parcels' funds. */
 export function closeRejectedReturns(context) {
   const query = context.db.collection('returns').where('appealDeadline', '<=', context.now);
   return processDocuments(query, ({ id }) =>

@@ -41,7 +41,7 @@ const DECISION_HANDLERS = {
   reject: rejectDispute,
 };
 
-/** Applies the operator's final decision on an appeal, a lost parcel or a seller's silence. */
+/** Applies the operator's final decision on an appeal, a lost parcel or an overdue return. */
 export function decideDispute(context, { returnId, decision, note }) {
   throwIfProblem(findDecisionProblem({ decision, note }));
   return runReturnTransaction(context, { returnId }, async (transaction, returnRequest) => {

@@ -40,7 +40,7 @@ export function transitionReturn(transaction, returnRequest, status, { actor, no
 }
 
 /**
- * Applies `event` to the counters of the return's parcel, which hold back the seller's money and
+ * Applies `event` to the counters of the return's parcel, which block the seller's funds and
  * the commission, and refreshes the order.
  * @param {'opened' | 'closed' | 'received'} event
  */

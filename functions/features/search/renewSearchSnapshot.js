@@ -1,7 +1,7 @@
 import { applyChanges } from './applyChanges.js';
 import { deleteExpiredChunks, loadSnapshot, saveSnapshot } from './snapshot.js';
 
-/** Folds recent changes into the snapshot, so that a new search instance has few to read. */
+/** Merges recent changes into the snapshot, so that a new search instance has few to read. */
 export async function renewSearchSnapshot(context) {
   const catalog = await loadSnapshot(context.db);
   const changeCount = await applyChanges(context.db, catalog);

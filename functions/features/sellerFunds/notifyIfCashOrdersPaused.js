@@ -2,7 +2,7 @@ import { canAcceptCash, getDebtAmount } from '@fyeka/domain/store';
 import { notifyProfile } from '../inbox/notifyProfile.js';
 import { describeCashOrdersPaused } from './notifications.js';
 
-/** Tells the seller if the entries posted since `previousBalance` took the debt past its limit. */
+/** Notifies the seller if the debt has exceeded `maxStoreDebt` since `previousBalance`. */
 export async function notifyIfCashOrdersPaused(
   transaction,
   { storeId, sellerId },

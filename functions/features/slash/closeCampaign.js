@@ -8,7 +8,7 @@ export async function closeCampaign(transaction, campaign) {
   transaction.update(`slashCampaigns/${campaign.id}`, { status: 'expired' });
 }
 
-/** Gives up the caller's campaign. A repeated call changes nothing. */
+/** Cancels the caller's campaign. A repeated call changes nothing. */
 export async function cancelSlash(context, { campaignId }) {
   const path = `slashCampaigns/${campaignId}`;
   const isOwnCampaign = (campaign) => campaign.profileId === context.caller.id;

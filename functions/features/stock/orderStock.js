@@ -34,7 +34,7 @@ export async function takeOrderStock(transaction, order) {
 }
 
 /**
- * Gives back what `parcel` held or took. Call it with the parcel as it was before cancellation.
+ * Releases the stock of `parcel`. Call it with the parcel as it was before cancellation.
  * With `restock` false, the goods are lost and stay out of stock.
  */
 export async function releaseParcelStock(transaction, parcel, { restock }) {

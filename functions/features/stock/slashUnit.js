@@ -2,13 +2,13 @@ import { getPurchaseDeadline } from '@fyeka/domain/slash';
 import { findStockHolder } from '@fyeka/domain/stock';
 import { changeStock } from './changeStock.js';
 
-/** Sets one unit and one of the rule's quota aside for a new `campaign`. */
+/** Reserves one unit and one of the rule's quota for a new `campaign`. */
 export async function holdSlashUnit(transaction, campaign) {
   await changeStock(transaction, campaign, { reserved: 1 });
   transaction.increment(`slashRules/${campaign.productId}`, { quotaUsed: 1 });
 }
 
-/** Gives back the unit and the quota of a `campaign` that lapsed or was given up. */
+/** Releases the unit and the quota of a `campaign` that lapsed or was cancelled. */
 export async function releaseSlashUnit(transaction, campaign) {
   await changeStock(transaction, campaign, { reserved: -1 });
   transaction.increment(`slashRules/${campaign.productId}`, { quotaUsed: -1 });

@@ -6,7 +6,7 @@ import ProductStrip from './ProductStrip';
 
 const PRODUCT_COUNT = 6;
 
-/** An optional extra at the foot of a product's page, so it shows nothing until it has loaded. */
+/** The last, optional section of the product page, so it renders nothing until it has loaded. */
 export default function SimilarProducts({ product }) {
   const { t } = useTranslation();
   const { data: items = [] } = useProductSearch(

@@ -24,6 +24,7 @@ import PhotoField from '../media/PhotoField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import ChoiceField from '../ui/form/ChoiceField';
+import PhoneField from '../ui/form/PhoneField';
 import TextField from '../ui/form/TextField';
 import Screen from '../ui/Screen';
 import Text from '../ui/Text';
@@ -109,13 +110,11 @@ export default function ReturnForm({ parcel, header }) {
         hint={t('returns.form.photoHint', { maxCount: MAX_RETURN_PHOTOS })}
       />
       {parcel.isCash && (
-        <TextField
+        <PhoneField
           control={control}
           name="mobileNumber"
           label={t('returns.form.mobileNumber')}
           hint={t('returns.form.mobileNumberHint')}
-          inputMode="tel"
-          autoComplete="tel"
         />
       )}
       <Card gap="xs">

@@ -12,7 +12,7 @@ export function findRefusalText(reason, language) {
   return ERROR_TEXTS[language][reason] ?? ERROR_TEXTS[language][`${reason}_other`];
 }
 
-/** Returns why the app cannot word the refusal with these `details`, or null. */
+/** Returns why the app cannot translate the refusal with these `details`, or null. */
 export function findWordingProblem(details) {
   const text = findRefusalText(details.reason, 'en');
   if (!text) return `errors.${details.reason} is not in the locales`;
