@@ -1,9 +1,10 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { memo } from 'react';
 
 import TabBar from '../ui/TabBar';
 
 /** `tabs` is `[{ name, title, icon, badge? }]`, where `name` is the route file's name. */
-export default function AppTabs({ tabs }) {
+function AppTabs({ tabs }) {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {tabs.map(({ name, title, icon, badge }) => (
@@ -16,3 +17,5 @@ export default function AppTabs({ tabs }) {
     </Tabs>
   );
 }
+
+export default memo(AppTabs);

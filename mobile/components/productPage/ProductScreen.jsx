@@ -54,10 +54,10 @@ function MissingProductScreen({ query }) {
 
 export default function ProductScreen({ productId }) {
   const insets = useSafeAreaInsets();
-  const query = useProductPage(productId);
   const preview = getProductPreview(productId);
   // The first frame after a card tap draws only the card's photo, title and price.
   const isFirstFrame = useDeferredValue(false, preview !== null);
+  const query = useProductPage(productId, { subscribed: !isFirstFrame });
   const page = isFirstFrame ? undefined : query.data;
   const selection = useProductSelection(page);
   useRecordProductView(page?.product);
