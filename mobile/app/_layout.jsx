@@ -1,7 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 
-import OfflineBanner from '../components/account/OfflineBanner';
+import OfflineBanner from '../components/app/OfflineBanner';
 import AppListeners from '../components/app/AppListeners';
 import AppStack from '../components/app/AppStack';
 import DialogHost from '../components/ui/DialogHost';

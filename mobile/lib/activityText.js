@@ -1,7 +1,8 @@
 import { formatMoney } from '@fyeka/domain/money';
 import { t } from 'i18next';
 
-import { formatOrderTitle, joinDetails } from './orderText';
+import { joinDetails } from './joinDetails';
+import { formatOrderTitle } from './orderText';
 import { formatSettingValue } from './settingText';
 
 function getStoreReviewContext({ status, isOfficial }) {

@@ -2,6 +2,7 @@ import { formatMoney } from '@fyeka/domain/money';
 import { getOrderAmounts, hasReceipt } from '@fyeka/domain/orderAmounts';
 import { formatCode } from '@fyeka/domain/text';
 import { t } from 'i18next';
+import { joinDetails } from './joinDetails';
 
 export function formatLineTitle({ title, variantName }) {
   return variantName ? `${title} (${variantName})` : title;
@@ -9,11 +10,6 @@ export function formatLineTitle({ title, variantName }) {
 
 export function formatDeliveryAddress({ street, district, region }) {
   return [street, district, region].filter(Boolean).join(', ');
-}
-
-/** Joins the non-empty `parts` with middle dots. */
-export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
 }
 
 export function formatShipment({ carrier, waybill }) {

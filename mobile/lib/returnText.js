@@ -1,7 +1,6 @@
 import { sumBy } from '@fyeka/domain/collections';
 import { t } from 'i18next';
-
-import { joinDetails } from './orderText';
+import { joinDetails } from './joinDetails';
 
 /** Formats a return as "2 of 20 · Arrived damaged · 3 photos". */
 export function formatReturnSummary({ lines, reason, photos }) {

@@ -8,7 +8,7 @@ import Button from '../ui/Button';
 import Column from '../ui/Column';
 import { showToast } from '../ui/showToast';
 import CodeInput from './CodeInput';
-import OfflineNotice from './OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import ResendButton from './ResendButton';
 
 /** Submits the code of `challenge` to `action`. `onResent` receives the replacement challenge. */

@@ -11,7 +11,7 @@ import Button from '../ui/Button';
 import Column from '../ui/Column';
 import CodeTextField from '../ui/form/CodeTextField';
 import ContactField from './ContactField';
-import OfflineNotice from './OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import PendingCodeNotice from './PendingCodeNotice';
 
 export default function SignInForm({ signInMethods }) {

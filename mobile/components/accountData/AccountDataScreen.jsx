@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeleteAccount } from '../../hooks/useAccountData';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import RequireAccount from '../account/RequireAccount';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useActivity } from '../../hooks/useOperator';
 import { formatActivityDetails, formatActivityTitle } from '../../lib/activityText';
 import { formatDateTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import Avatar from '../ui/Avatar';
 import EmptyState from '../ui/EmptyState';
 import Header from '../ui/Header';

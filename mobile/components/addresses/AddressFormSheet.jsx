@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/useAccount';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useAddresses, useSaveAddress } from '../../hooks/useAddresses';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import RegionField from '../shop/RegionField';
 import FormSheet from '../ui/form/FormSheet';
 import PhoneField from '../ui/form/PhoneField';

@@ -6,7 +6,7 @@ import { useCartSync } from '../../hooks/useCartSync';
 import { useOrderRecovery } from '../../hooks/useOrderRecovery';
 import { useProfileSync } from '../../hooks/useProfileSync';
 import { getErrorMessage, subscribeToErrors } from '../../lib/errors';
-import { useLinkCopyToast } from '../links/useLinkCopyToast';
+import { useLinkCopyToast } from './useLinkCopyToast';
 import { showToast } from '../ui/showToast';
 
 function showErrorToast(error) {

@@ -6,7 +6,7 @@ import { COLORS, MAX_FONT_SCALE, RADIUS, SIZES, SPACE, TYPE } from '../../consta
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../lib/errors';
 import { saveDraft, useChatStore } from '../../store/chatStore';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import IconButton from '../ui/IconButton';
 import Row from '../ui/Row';
 import Text from '../ui/Text';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUnansweredAttempt } from '../../hooks/useOrderRecovery';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import OrderBlocker from '../cart/OrderBlocker';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';

@@ -2,7 +2,7 @@ import { COMMISSION_PERCENT } from '@fyeka/domain/commission';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Header from '../ui/Header';

@@ -5,12 +5,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { formatTimeAgo } from '../../lib/dates';
-import {
-  formatDeliveryAddress,
-  formatLineTitle,
-  formatShipment,
-  joinDetails,
-} from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatDeliveryAddress, formatLineTitle, formatShipment } from '../../lib/orderText';
 import { STATUS_TONES } from '../orders/statusTones';
 import Card from '../ui/Card';
 import Column from '../ui/Column';

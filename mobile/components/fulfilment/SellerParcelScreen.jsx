@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { buildPackingSlip } from '../../lib/documents/packingSlip';
 import { formatOrderTitle } from '../../lib/orderText';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import MessageBuyerButton from '../chat/MessageBuyerButton';
 import CancelParcelButton from '../orders/CancelParcelButton';
 import DeliveryCard from '../orders/DeliveryCard';

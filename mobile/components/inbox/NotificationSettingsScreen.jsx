@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNotificationSettings } from '../../hooks/useNotificationSettings';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Card from '../ui/Card';
 import SwitchRow from '../ui/form/SwitchRow';
 import Header from '../ui/Header';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SIZES } from '../../constants/theme';
 import { useCategories } from '../../hooks/useCategories';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';

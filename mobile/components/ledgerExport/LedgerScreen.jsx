@@ -13,7 +13,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLedgerEntryCount, useShareLedger } from '../../hooks/useOperator';
 import { getServerTime } from '../../lib/clock';
 import { getErrorMessage } from '../../lib/errors';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Chip from '../ui/Chip';

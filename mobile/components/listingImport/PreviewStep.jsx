@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '../../lib/errors';
 import { PASTED_FILE_NAME } from '../../lib/listingImport';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import ListItem from '../ui/ListItem';

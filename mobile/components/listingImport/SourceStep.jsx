@@ -5,7 +5,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShareImportTemplate } from '../../hooks/useSellerExports';
 import { reportError } from '../../lib/errors';
 import { createPastedFile, pickSpreadsheet } from '../../lib/listingImport';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';

@@ -3,7 +3,7 @@ import { formatMoney, formatNumber } from '@fyeka/domain/money';
 import { t } from 'i18next';
 
 import { i18n } from '../../lib/i18n';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import { getFieldLabel } from './problemText';
 
 function formatCategory(categoryId, categories) {

@@ -3,7 +3,7 @@ import { TIER_FIELDS } from '@fyeka/domain/listingImport';
 import { t } from 'i18next';
 
 import { getErrorMessage } from '../../lib/errors';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 
 export function getFieldLabel(field) {
   const tierIndex = TIER_FIELDS.findIndex((tier) => Object.values(tier).includes(field));

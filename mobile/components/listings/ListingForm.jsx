@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useSaveListing } from '../../hooks/useListings';
 import { useUploadTracker } from '../../hooks/useUploadTracker';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import { useFormDraft } from '../app/useFormDraft';
 import PhotoField from '../media/PhotoField';
 import Button from '../ui/Button';

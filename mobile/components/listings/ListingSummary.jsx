@@ -2,6 +2,7 @@ import { isLowOnStock } from '@fyeka/domain/listing';
 import { formatMoney } from '@fyeka/domain/money';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../lib/joinDetails';
 import ProductPicture from '../shop/ProductPicture';
 import Column from '../ui/Column';
 import Pill from '../ui/Pill';
@@ -39,7 +40,7 @@ export default function ListingSummary({ listing }) {
           {status && <Pill tone={STATUS_TONES[status]} label={t(`listings.status.${status}`)} />}
         </Row>
         <Text variant="caption" color="secondary">
-          {[formatStock(listing), listing.sku].filter(Boolean).join(' · ')}
+          {joinDetails([formatStock(listing), listing.sku])}
         </Text>
       </Column>
     </Row>

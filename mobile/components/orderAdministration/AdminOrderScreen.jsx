@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOperatorOrder } from '../../hooks/useOperator';
 import { formatOrderTitle } from '../../lib/orderText';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import CallBuyerButton from '../fulfilment/CallBuyerButton';
 import DeliveryCard from '../orders/DeliveryCard';
 import OrderTotalsCard from '../orders/OrderTotalsCard';

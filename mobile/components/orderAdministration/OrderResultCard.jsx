@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import OrderStatusPill from '../orders/OrderStatusPill';
 import Card from '../ui/Card';
 import Row from '../ui/Row';

@@ -2,7 +2,7 @@ import { formatMoney } from '@fyeka/domain/money';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import Card from '../ui/Card';
 import CopyRow from '../ui/CopyRow';
 import Divider from '../ui/Divider';

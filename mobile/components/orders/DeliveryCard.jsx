@@ -1,7 +1,8 @@
 import { formatPhone } from '@fyeka/domain/phone';
 import { useTranslation } from 'react-i18next';
 
-import { formatDeliveryAddress, joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatDeliveryAddress } from '../../lib/orderText';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';

@@ -3,7 +3,8 @@ import { getLineValue } from '@fyeka/domain/quote';
 import { useTranslation } from 'react-i18next';
 
 import { SIZES } from '../../constants/theme';
-import { formatLineTitle, joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatLineTitle } from '../../lib/orderText';
 import ProductPicture from '../shop/ProductPicture';
 import Column from '../ui/Column';
 import Row from '../ui/Row';

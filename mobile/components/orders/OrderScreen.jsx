@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrderDetail } from '../../hooks/useOrders';
 import { buildReceipt } from '../../lib/documents/receipt';
 import { formatOrderTitle } from '../../lib/orderText';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import ReorderButton from '../quickOrder/ReorderButton';
 import Header from '../ui/Header';
 import Notice from '../ui/Notice';

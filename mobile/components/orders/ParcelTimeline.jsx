@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/dates';
-import { formatShipment, joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatShipment } from '../../lib/orderText';
 import Timeline from '../ui/Timeline';
 
 const DELIVERY_STATUSES = ['placed', 'confirmed', 'shipped', 'delivered'];

@@ -3,7 +3,7 @@ import { formatMoney } from '@fyeka/domain/money';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import Notice from '../ui/Notice';
 
 function RefundNotice({ refunds, titleKey, ...props }) {

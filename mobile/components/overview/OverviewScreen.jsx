@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useOverview } from '../../hooks/useOperator';
 import { refreshQueueLengths } from '../../hooks/useQueues';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import AuditCard from '../audit/AuditCard';
 import QueueList from '../queues/QueueList';
 import Header from '../ui/Header';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { reportError } from '../../lib/errors';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 
 /** `retryForm` is set while the payment can be retried. */

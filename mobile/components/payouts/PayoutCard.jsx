@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../lib/errors';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Notice from '../ui/Notice';

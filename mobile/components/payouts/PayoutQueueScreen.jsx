@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatTimeAgo } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import QueueCard from '../queues/QueueCard';
 import QueueScreen from '../queues/QueueScreen';
 import SettlePayoutSheet from './SettlePayoutSheet';

@@ -2,6 +2,7 @@ import { DAY_MS } from '@fyeka/domain/time';
 import { useTranslation } from 'react-i18next';
 
 import { getServerTime } from '../../lib/clock';
+import { joinDetails } from '../../lib/joinDetails';
 import Card from '../ui/Card';
 import Countdown from '../ui/Countdown';
 import Icon from '../ui/Icon';
@@ -38,7 +39,7 @@ export default function FlashSaleBanner({ flashSales, now }) {
       </Row>
       {isLive && (
         <Text variant="caption" tone="slash">
-          {limits.filter(Boolean).join(' · ')}
+          {joinDetails(limits)}
         </Text>
       )}
     </Card>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../lib/joinDetails';
 import Column from '../ui/Column';
 import Icon from '../ui/Icon';
 import Row from '../ui/Row';
@@ -19,7 +20,7 @@ export default function ProductHeading({ product, stockText }) {
       <Row gap="xs">
         {isRated && <Icon name="star" size="xs" color="slash" />}
         <Text flex color="secondary">
-          {[...ratingFacts, stockText].filter(Boolean).join(' · ')}
+          {joinDetails([...ratingFacts, stockText])}
         </Text>
       </Row>
     </Column>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDocument } from '../../hooks/useDocument';
 import { formatTimeAgo } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatRefundDestination, formatReturnSummary } from '../../lib/returnText';
 import QueueCard from './QueueCard';
 import QueueScreen from './QueueScreen';

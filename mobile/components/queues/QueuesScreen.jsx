@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { refreshQueueLengths } from '../../hooks/useQueues';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Header from '../ui/Header';
 import Screen from '../ui/Screen';
 import QueueList from './QueueList';

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatTimeAgo } from '../../lib/dates';
-import { formatOrderTitle, joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatOrderTitle } from '../../lib/orderText';
 import { formatRefundDestination } from '../../lib/returnText';
 import QueueCard from './QueueCard';
 import QueueScreen from './QueueScreen';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useLiveDocument } from '../../hooks/useLiveDocument';
 import { useSettleRefund } from '../../hooks/useSettlements';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatRefundDestination } from '../../lib/returnText';
 import SwitchRow from '../ui/form/SwitchRow';
 import Notice from '../ui/Notice';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Card from '../ui/Card';
 import CopyButton from '../ui/CopyButton';
 import CodeTextField from '../ui/form/CodeTextField';

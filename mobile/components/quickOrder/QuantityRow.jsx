@@ -6,7 +6,8 @@ import { getAvailableStock } from '@fyeka/domain/stock';
 import { useTranslation } from 'react-i18next';
 
 import { useCartLines } from '../../hooks/useCart';
-import { formatLineTitle, joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatLineTitle } from '../../lib/orderText';
 import LineAdvice from '../cart/LineAdvice';
 import Column from '../ui/Column';
 import Pill from '../ui/Pill';

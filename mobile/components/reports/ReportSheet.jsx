@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useActionForm } from '../../hooks/useActionForm';
 import { useSubmitReport } from '../../hooks/useReports';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Card from '../ui/Card';
 import ChoiceField from '../ui/form/ChoiceField';
 import FormSheet from '../ui/form/FormSheet';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import ProductPicture from '../shop/ProductPicture';
 import Card from '../ui/Card';
 import Row from '../ui/Row';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDocument } from '../../hooks/useDocument';
 import { callPhone } from '../../lib/callPhone';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import ParcelTimeline from '../orders/ParcelTimeline';
 import Card from '../ui/Card';
 import ListItem from '../ui/ListItem';

@@ -18,7 +18,7 @@ import { useActionForm } from '../../hooks/useActionForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequestReturn } from '../../hooks/useReturns';
 import { useUploadTracker } from '../../hooks/useUploadTracker';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import { useFormDraft } from '../app/useFormDraft';
 import PhotoField from '../media/PhotoField';
 import Button from '../ui/Button';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatReturnSummary } from '../../lib/returnText';
 import ListItem from '../ui/ListItem';
 import { RETURN_STATUS_STYLES } from './statusStyles';

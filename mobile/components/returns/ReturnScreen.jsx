@@ -2,8 +2,9 @@ import { formatMoney } from '@fyeka/domain/money';
 import { hasRefund } from '@fyeka/domain/returnStatus';
 import { useTranslation } from 'react-i18next';
 
-import { formatOrderTitle, joinDetails } from '../../lib/orderText';
-import OfflineNotice from '../account/OfflineNotice';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatOrderTitle } from '../../lib/orderText';
+import OfflineNotice from '../app/OfflineNotice';
 import LineItem from '../shop/LineItem';
 import Card from '../ui/Card';
 import Divider from '../ui/Divider';

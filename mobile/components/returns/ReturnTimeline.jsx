@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/dates';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import Timeline from '../ui/Timeline';
 
 const REMAINING_STEPS = {

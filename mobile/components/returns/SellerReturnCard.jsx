@@ -4,7 +4,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { formatTimeAgo } from '../../lib/dates';
-import { formatLineTitle, joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatLineTitle } from '../../lib/orderText';
 import { formatReturnSummary } from '../../lib/returnText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSubmitReview } from '../../hooks/useReviews';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import LineItem from '../shop/LineItem';
 import Field from '../ui/form/Field';
 import FormSheet from '../ui/form/FormSheet';

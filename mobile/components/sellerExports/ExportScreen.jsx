@@ -2,7 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useExportListings, useExportOrders } from '../../hooks/useSellerExports';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Card from '../ui/Card';
 import ChoiceField from '../ui/form/ChoiceField';
 import Header from '../ui/Header';

@@ -4,7 +4,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { formatDateTime } from '../../lib/dates';
-import { formatOrderTitle, joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatOrderTitle } from '../../lib/orderText';
 import Card from '../ui/Card';
 import ListItem from '../ui/ListItem';
 import ValueRow from '../ui/ValueRow';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCurrentSettings, useSaveSettings } from '../../hooks/useOperator';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Header from '../ui/Header';
 import { navigateBack } from '../ui/navigateBack';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOwnCut } from '../../hooks/useSlash';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 import Text from '../ui/Text';

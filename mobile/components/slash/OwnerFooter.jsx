@@ -5,7 +5,7 @@ import { useBuyNow } from '../../hooks/useBuyNow';
 import { useCampaignListing } from '../../hooks/useCampaignListing';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useShareLink } from '../../hooks/useShareLink';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDocument } from '../../hooks/useDocument';
 import { useReviewStore, useStoreContact } from '../../hooks/useStoreAdministration';
 import { callPhone } from '../../lib/callPhone';
+import { joinDetails } from '../../lib/joinDetails';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -30,7 +31,7 @@ function OwnerItem({ store }) {
           icon="call-outline"
           tone="success"
           title={t('adminStores.callOwner')}
-          subtitle={[owner?.name, formatPhone(phone)].filter(Boolean).join(' · ')}
+          subtitle={joinDetails([owner?.name, formatPhone(phone)])}
           onPress={() => callPhone(phone)}
         />
       )}

@@ -3,7 +3,8 @@ import { formatCode } from '@fyeka/domain/text';
 import { t } from 'i18next';
 
 import { formatDate } from '../dates';
-import { formatDeliveryAddress, formatLineTitle, formatShipment, joinDetails } from '../orderText';
+import { joinDetails } from '../joinDetails';
+import { formatDeliveryAddress, formatLineTitle, formatShipment } from '../orderText';
 import { renderDocument } from './renderDocument';
 
 /** Returns the slip that travels with a `parcel` that awaits delivery, for `shareDocument`. */

@@ -4,7 +4,8 @@ import { formatCode } from '@fyeka/domain/text';
 import { t } from 'i18next';
 
 import { formatDate } from '../dates';
-import { formatDeliveryAddress, formatLineTitle, joinDetails, listTotalRows } from '../orderText';
+import { joinDetails } from '../joinDetails';
+import { formatDeliveryAddress, formatLineTitle, listTotalRows } from '../orderText';
 import { renderDocument } from './renderDocument';
 
 // The other causes return a stray payment, which was never part of the amount paid.

@@ -1,3 +1,3 @@
 import { createOnDemandScreen } from '../../../components/app/lazyScreens';
 
-export default createOnDemandScreen('OperatorDealsScreen');
+export default createOnDemandScreen('AdminDealsScreen');

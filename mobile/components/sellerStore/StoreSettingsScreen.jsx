@@ -7,7 +7,7 @@ import { useActionForm } from '../../hooks/useActionForm';
 import { useOwnStore } from '../../hooks/useOwnStore';
 import { useSaveStore, useStoreContact } from '../../hooks/useStoreAdministration';
 import { useUploadTracker } from '../../hooks/useUploadTracker';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import PhotoField from '../media/PhotoField';
 import Button from '../ui/Button';
 import Card from '../ui/Card';

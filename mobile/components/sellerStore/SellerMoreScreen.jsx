@@ -12,7 +12,7 @@ import ListSkeleton from '../ui/ListSkeleton';
 import Notice from '../ui/Notice';
 import QueryView from '../ui/QueryView';
 import Screen from '../ui/Screen';
-import StoreSummary from './StoreSummary';
+import StoreSummary from '../storeAdministration/StoreSummary';
 
 function MoreLink({ name, href, ...props }) {
   const { t } = useTranslation();

@@ -6,7 +6,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useShopConfig } from '../../hooks/useShopConfig';
 import { useApplyForStore } from '../../hooks/useStoreAdministration';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Header from '../ui/Header';

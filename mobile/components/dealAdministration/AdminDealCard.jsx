@@ -6,6 +6,7 @@ import { useStopDeal } from '../../hooks/useOperatorDeals';
 import { useServerTime } from '../../hooks/useServerTime';
 import { formatDateTime } from '../../lib/dates';
 import { getErrorMessage } from '../../lib/errors';
+import { joinDetails } from '../../lib/joinDetails';
 import { formatDealEnd } from '../deals/dealText';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
@@ -61,7 +62,7 @@ function RepeatDetails({ type, repeat }) {
   return (
     <>
       <Text variant="caption" color="secondary">
-        {details.join(' · ')}
+        {joinDetails(details)}
       </Text>
       {skipped && (
         <Notice
@@ -105,7 +106,7 @@ function StopButton({ type, deal }) {
 }
 
 /** With `isRepeat`, `deal` is a daily repeat rather than one of its days. */
-export default function OperatorDealCard({ type, deal, isRepeat }) {
+export default function AdminDealCard({ type, deal, isRepeat }) {
   const { t } = useTranslation();
   const now = useServerTime([deal.startAt, deal.endAt]);
   const dealStatus = deal.stoppedAt ? 'stopped' : getDealStatus(deal, now);

@@ -10,7 +10,7 @@ import Header from '../ui/Header';
 import QueryView from '../ui/QueryView';
 import Screen from '../ui/Screen';
 import StoreApplicationScreen from './StoreApplicationScreen';
-import StoreSummary from './StoreSummary';
+import StoreSummary from '../storeAdministration/StoreSummary';
 
 const STATUS_STEPS = {
   pending: { illustration: 'waiting', tone: 'waiting', onAction: () => router.dismissTo('/') },

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useActionForm } from '../../hooks/useActionForm';
 import { useDocument } from '../../hooks/useDocument';
 import { useSaveSlashRule } from '../../hooks/useSlashRules';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import ProductPickerField from '../products/ProductPickerField';
 import MoneyField from '../shop/MoneyField';
 import QuantityField from '../shop/QuantityField';

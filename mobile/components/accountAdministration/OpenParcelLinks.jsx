@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useOpenParcels } from '../../hooks/useOperator';
-import { formatOrderTitle, joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
+import { formatOrderTitle } from '../../lib/orderText';
 import Column from '../ui/Column';
 import ListItem from '../ui/ListItem';
 import Notice from '../ui/Notice';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '../../hooks/useAccount';
-import { joinDetails } from '../../lib/orderText';
+import { joinDetails } from '../../lib/joinDetails';
 import Avatar from '../ui/Avatar';
 import Card from '../ui/Card';
 import Column from '../ui/Column';

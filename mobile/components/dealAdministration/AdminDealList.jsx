@@ -6,12 +6,12 @@ import Chip from '../ui/Chip';
 import ChipRow from '../ui/ChipRow';
 import EmptyState from '../ui/EmptyState';
 import PagedList from '../ui/PagedList';
-import OperatorDealCard from './OperatorDealCard';
+import AdminDealCard from './AdminDealCard';
 
 const STATUSES = ['live', 'scheduled', 'daily', 'ended'];
 const ILLUSTRATIONS = { flashSales: 'flash', vouchers: 'voucher' };
 
-export default function OperatorDealList({ type }) {
+export default function AdminDealList({ type }) {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const status = STATUSES.includes(params.status) ? params.status : STATUSES[0];
@@ -21,7 +21,7 @@ export default function OperatorDealList({ type }) {
     <PagedList
       query={deals}
       renderItem={({ item }) => (
-        <OperatorDealCard key={item.id} type={type} deal={item} isRepeat={status === 'daily'} />
+        <AdminDealCard key={item.id} type={type} deal={item} isRepeat={status === 'daily'} />
       )}
       header={
         <ChipRow role="radiogroup" aria-label={t('dealAdmin.statusFilter')}>

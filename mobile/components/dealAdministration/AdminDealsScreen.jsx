@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import SlashRuleList from '../slash/SlashRuleList';
+import SlashRuleList from './SlashRuleList';
 import Button from '../ui/Button';
 import Header from '../ui/Header';
 import Screen from '../ui/Screen';
 import Tabs from '../ui/Tabs';
-import OperatorDealList from './OperatorDealList';
+import AdminDealList from './AdminDealList';
 
 const FORM_ROUTES = {
   flashSales: '/admin/deal/flash-sale',
@@ -16,7 +16,7 @@ const FORM_ROUTES = {
 const TYPES = Object.keys(FORM_ROUTES);
 
 /** The route parameters `type` and `status` select the list, so that a form can open its result. */
-export default function OperatorDealsScreen() {
+export default function AdminDealsScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const type = TYPES.includes(params.type) ? params.type : TYPES[0];
@@ -42,7 +42,7 @@ export default function OperatorDealsScreen() {
         />
       }
     >
-      {type === 'slashRules' ? <SlashRuleList /> : <OperatorDealList key={type} type={type} />}
+      {type === 'slashRules' ? <SlashRuleList /> : <AdminDealList key={type} type={type} />}
     </Screen>
   );
 }

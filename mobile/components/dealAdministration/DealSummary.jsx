@@ -1,6 +1,7 @@
 import { formatMoney } from '@fyeka/domain/money';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '../../lib/joinDetails';
 import { formatMinSpend, formatVoucherValue } from '../deals/dealText';
 import ProductPicture from '../shop/ProductPicture';
 import CopyButton from '../ui/CopyButton';
@@ -20,7 +21,7 @@ function SaleSummary({ sale }) {
         />
       }
       title={sale.title}
-      subtitle={[formatMoney(sale.salePrice), limitText].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([formatMoney(sale.salePrice), limitText])}
       numberOfLines={2}
     />
   );
@@ -34,7 +35,7 @@ function VoucherSummary({ voucher }) {
       icon="ticket"
       tone="success"
       title={voucher.code}
-      subtitle={[formatVoucherValue(voucher), formatMinSpend(voucher), limitText].join(' · ')}
+      subtitle={joinDetails([formatVoucherValue(voucher), formatMinSpend(voucher), limitText])}
       action={<CopyButton value={voucher.code} name={voucher.code} />}
     />
   );

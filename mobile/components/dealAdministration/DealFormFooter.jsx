@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { getServerTime } from '../../lib/clock';
-import OfflineNotice from '../account/OfflineNotice';
+import OfflineNotice from '../app/OfflineNotice';
 import Button from '../ui/Button';
 import ValueRow from '../ui/ValueRow';
 
