@@ -2,7 +2,7 @@ export function goOffline(page) {
   return page.context().setOffline(true);
 }
 
-export function goOnline(page) {
+function goOnline(page) {
   return page.context().setOffline(false);
 }
 

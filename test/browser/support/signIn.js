@@ -1,5 +1,5 @@
 /** Signs `contact` in from the sign-in screen, reading the code from the dev outbox. */
-export async function signIn(page, shop, contact) {
+async function signIn(page, shop, contact) {
   await page.getByLabel('Phone number or e-mail').fill(contact);
   await page.getByRole('button', { name: 'Send code' }).click();
   const codeField = page.getByLabel('One-time code');
