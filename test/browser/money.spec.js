@@ -34,8 +34,11 @@ test('a referral link leads through sign-up, an order and 7 days to a settled pa
   ]);
   const earnerPage = await openApp(earner, '/earn');
   await clickButton(earnerPage, 'Join for free');
+  await earnerPage.getByRole('button', { name: 'Your referral link' }).click();
+  await expect(earnerPage.getByText('Copied')).toBeVisible();
+  const link = await earnerPage.evaluate(() => window.navigator.clipboard.readText());
 
-  const friendPage = await openApp(null, await earnerPage.getByText('/join?ref=').textContent());
+  const friendPage = await openApp(null, link);
   await friendPage.getByRole('link', { name: 'Continue in the browser' }).click();
   await friendPage.getByRole('tab', { name: 'Profile' }).click();
   await clickButton(friendPage, 'Sign in');
