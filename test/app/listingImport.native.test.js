@@ -1,3 +1,5 @@
+import '../../mobile/lib/onDemandMessages';
+
 import { getDocumentAsync } from 'expo-document-picker';
 
 import { describeProblems } from '../../mobile/components/listingImport/problemText';
