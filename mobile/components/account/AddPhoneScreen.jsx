@@ -74,7 +74,7 @@ export default function AddPhoneScreen() {
     }
     return (
       <Card gap="md">
-        <Text color="secondary">{t('account.requirement.phone.message')}</Text>
+        <Text color="secondary">{t('account.addPhone.benefit')}</Text>
         <ContactField form={form} kind="phone" />
         <Button label={t('account.sendCode')} loading={form.isSubmitting} onPress={form.submit} />
       </Card>

@@ -15,23 +15,22 @@ import Screen from '../ui/Screen';
 const REQUIREMENT_ACTIONS = {
   signIn: () => router.navigate(ACCOUNT_STEP_ROUTES.signIn),
   name: () => router.navigate(ACCOUNT_STEP_ROUTES.name),
-  phone: () => router.navigate(ACCOUNT_STEP_ROUTES.phone),
   seller: () => router.replace('/open-store'),
   admin: () => router.dismissTo('/'),
 };
 
 /**
- * Renders `children`, a whole screen, for an account with `role` and, if `needsPhone`, a phone.
+ * Renders `children`, a whole screen, for an account with `role`.
  * Anyone else gets a screen headed `title` that leads to the missing step and back.
  */
-export default function RequireAccount({ title, role, needsPhone, children }) {
+export default function RequireAccount({ title, role, children }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { uid, profile, isLoading, hasRole } = useAccount();
   const isProfileCurrent = useAccountStore((state) => state.isProfileCurrent);
 
   const missingRole = role && !hasRole(role) ? role : null;
-  const requirement = getMissingAccountStep(profile, needsPhone) ?? missingRole;
+  const requirement = getMissingAccountStep(profile) ?? missingRole;
   if (!requirement) return <Fragment key={uid}>{children}</Fragment>;
 
   // The stored profile may predate a new role, so only a current one can deny access.
