@@ -13,7 +13,7 @@ export function assertEmulatorPrerequisites() {
   // The server entries load ES modules with require().
   if (!process.features.require_module) {
     throw new CommandError(
-      `Node ${process.versions.node} is not supported: install Node 20.19.4+ or 22.12+.`,
+      `Node ${process.versions.node} is not supported: install Node 20.19.4+ or 22.13+.`,
     );
   }
   findExecutable(['java'], 'Java is not on PATH: install Java 17 or later for the emulators.');

@@ -27,11 +27,18 @@ export default function EarnDashboard() {
       <QueryView query={balance} skeleton={<ListSkeleton rowCount={1} />}>
         {(data) => <PayoutCard balance={data} />}
       </QueryView>
-      <ReferralCard referralCode={profile.referralCode} referralCount={summary.data?.referralCount} />
+      <ReferralCard
+        referralCode={profile.referralCode}
+        referralCount={summary.data?.referralCount}
+      />
     </>
   );
   const empty = (
-    <EmptyState illustration="money" title={t('earn.empty.title')} message={t('earn.empty.message')} />
+    <EmptyState
+      illustration="money"
+      title={t('earn.empty.title')}
+      message={t('earn.empty.message')}
+    />
   );
 
   return (

@@ -20,7 +20,11 @@ export default function AmountStatus({ amount, status }) {
   const isCancelled = status === 'void' || status === 'failed';
   return (
     <Column align="flex-end" gap="xxs">
-      <Text variant="bodyStrong" color={isCancelled ? 'secondary' : 'text'} strikethrough={isCancelled}>
+      <Text
+        variant="bodyStrong"
+        color={isCancelled ? 'secondary' : 'text'}
+        strikethrough={isCancelled}
+      >
         {formatMoney(amount)}
       </Text>
       <Pill label={t(`payouts.status.${status}`)} tone={STATUS_TONES[status]} />

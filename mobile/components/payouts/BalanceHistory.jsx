@@ -14,7 +14,13 @@ const renderPayout = ({ item }) => <PayoutRow payout={item} />;
  * Lists, under `header`, either the income behind a balance or its payouts. `incomeList` holds the
  * PagedList props of the former. The choice is a route parameter, so that inbox items can link to it.
  */
-export default function BalanceHistory({ storeId = null, header, incomeLabel, incomeList, onRefresh }) {
+export default function BalanceHistory({
+  storeId = null,
+  header,
+  incomeLabel,
+  incomeList,
+  onRefresh,
+}) {
   const { t } = useTranslation();
   const tab = useLocalSearchParams().tab === 'payouts' ? 'payouts' : 'income';
   const payoutList = {

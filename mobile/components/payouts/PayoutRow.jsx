@@ -8,7 +8,11 @@ import AmountStatus from './AmountStatus';
 export default function PayoutRow({ payout }) {
   const { t } = useTranslation();
   const { mobileNumber, amount, status, receipt, note, closedAt, createdAt } = payout;
-  const details = [formatDate(closedAt ?? createdAt), receipt && t('payouts.receipt', { receipt }), note];
+  const details = [
+    formatDate(closedAt ?? createdAt),
+    receipt && t('payouts.receipt', { receipt }),
+    note,
+  ];
   return (
     <ListItem
       title={formatPhone(mobileNumber)}

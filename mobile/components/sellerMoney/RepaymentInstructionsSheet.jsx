@@ -19,7 +19,9 @@ export default function RepaymentInstructionsSheet({ debt, storeName, onClose })
       visible
       title={t('sellerMoney.repay.title')}
       onClose={onClose}
-      footer={<Button variant="secondary" label={t('sellerMoney.repay.contact')} onPress={openHelp} />}
+      footer={
+        <Button variant="secondary" label={t('sellerMoney.repay.contact')} onPress={openHelp} />
+      }
     >
       <Text color="secondary">{t('sellerMoney.repay.message')}</Text>
       <BankInstructions
