@@ -6,13 +6,15 @@ const ROLE_PROPS = Platform.select({ web: { accessibilityRole: 'dialog' } });
 
 /** Covers the window, above any earlier overlay. iOS uses Overlay.ios.jsx. */
 export default function Overlay({ visible, label, animationType, onRequestClose, children }) {
+  // On web, focus returns to the opener when the exit animation ends, even from a field in use.
+  const isClosingOnWeb = Platform.OS === 'web' && !visible;
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       visible={visible}
-      animationType={animationType}
+      animationType={isClosingOnWeb ? 'none' : animationType}
       aria-label={label}
       onRequestClose={onRequestClose}
       {...ROLE_PROPS}
