@@ -1,8 +1,8 @@
-/** The server writes the inbox item itself, so the local PushService only logs the delivery. */
+/** The server writes the inbox item itself, so the local PushService only logs each delivery. */
 export function createLocalPushService({ log }) {
   return {
-    async send(profileId, message) {
-      log(`Push to ${profileId}: ${JSON.stringify(message)}`);
+    async send(profileId, { title, body, devices }) {
+      if (devices.length > 0) log(`Push to ${profileId}: ${JSON.stringify({ title, body })}`);
     },
   };
 }
