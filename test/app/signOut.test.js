@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { applyUid } from '../../mobile/store/accountStore';
 
-jest.mock('../../mobile/lib/alerts', () => ({}));
+jest.mock('../../mobile/lib/alerts', () => ({ dismissAlerts: async () => {} }));
 jest.mock('../../mobile/lib/cachedFiles');
 // applyUid schedules a query invalidation that must not outlive the test.
 jest.useFakeTimers();
@@ -12,7 +12,7 @@ jest.useFakeTimers();
 const PRIVATE_TEXT = 'private text';
 
 // This file imports none of these stores, as in a run in which their screens were not opened.
-test.each(['carrier', 'cart', 'chat', 'checkout', 'draft', 'history', 'signIn'])(
+test.each(['carrier', 'cart', 'chat', 'checkout', 'formDraft', 'history', 'signIn'])(
   'signing out erases the stored %s state',
   async (storeName) => {
     const key = `fyeka.store.${storeName}`;
