@@ -5,7 +5,7 @@ export function setProductPreview(card) {
   latestPreview = card;
 }
 
-/** @returns {import('@fyeka/domain/productCard').ProductCard | null} */
+/** @returns {Partial<import('@fyeka/domain/productCard').ProductCard> | null} */
 export function getProductPreview(productId) {
   return latestPreview?.id === productId ? latestPreview : null;
 }

@@ -16,6 +16,7 @@ jest.mock('../../mobile/components/slash/SlashSection', () => () => null);
 jest.mock('expo-router', () => ({
   ...jest.requireActual('expo-router'),
   useIsFocused: () => true,
+  useNavigation: () => ({}),
 }));
 
 const SERVER_TIME = Date.parse('2027-03-10T09:00:00Z');

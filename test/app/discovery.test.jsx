@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import ProductCard from '../../mobile/components/products/ProductCard';
 import FilterSheet from '../../mobile/components/search/FilterSheet';
@@ -8,7 +7,9 @@ import { applyUid } from '../../mobile/store/accountStore';
 import { addRecentSearch, useHistoryStore } from '../../mobile/store/historyStore';
 import { renderWithProviders, signInAs } from './support/render';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+const mockNavigation = { push: jest.fn() };
+
+jest.mock('expo-router', () => ({ useNavigation: () => mockNavigation }));
 jest.mock('../../mobile/lib/offlineCache');
 
 const CARD = { id: 'kettle', title: 'Kettle', categoryId: 'baby', image: null, price: 3000 };
@@ -42,7 +43,7 @@ test('a cached card shows the regular price after its sale has ended', () => {
 test('pressing a card passes its data to the product page', () => {
   renderWithProviders(<ProductCard item={CARD} />);
   fireEvent.press(screen.getByText('Kettle'));
-  expect(router.push).toHaveBeenCalledWith('/product/kettle');
+  expect(mockNavigation.push).toHaveBeenCalledWith('product/[id]', { id: 'kettle' });
   expect(getProductPreview('kettle')).toEqual(CARD);
 });
 

@@ -17,7 +17,11 @@ function showErrorToast(error) {
 function useProductScreenPreload() {
   const canStartBackgroundWork = useCanStartBackgroundWork();
   useEffect(() => {
-    if (canStartBackgroundWork) require('../productPage/ProductScreen');
+    if (!canStartBackgroundWork) return;
+    require('../productPage/ProductScreen');
+    require('../productPage/ProductPreview');
+    require('../productPage/ProductGallery');
+    require('../productPage/ProductHeading');
   }, [canStartBackgroundWork]);
 }
 

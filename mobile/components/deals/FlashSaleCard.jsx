@@ -3,20 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { useOpenProduct } from '../../hooks/useOpenProduct';
 import ProductPicture from '../shop/ProductPicture';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
 import Text from '../ui/Text';
 import { formatDealEnd, formatDealTime } from './dealText';
 import DiscountPill from './DiscountPill';
-import { openSaleProduct } from './openSaleProduct';
 import SaleProgress from './SaleProgress';
+import { toSalePreview } from './toSalePreview';
 
 const COMPACT_WIDTH = 132;
 
 /** `compact` is the fixed-width card of a horizontal strip; otherwise it fills a grid cell. */
 export default function FlashSaleCard({ sale, compact, isUpcoming, showEnd = true }) {
   const { t } = useTranslation();
+  const openProduct = useOpenProduct();
   const { fontScale } = useWindowDimensions();
   return (
     <Card
@@ -24,7 +26,7 @@ export default function FlashSaleCard({ sale, compact, isUpcoming, showEnd = tru
       gap="none"
       grow={!compact}
       style={compact && { width: COMPACT_WIDTH * Math.max(1, fontScale) }}
-      onPress={() => openSaleProduct(sale, { isUpcoming })}
+      onPress={() => openProduct(toSalePreview(sale, { isUpcoming }))}
     >
       <ProductPicture
         image={sale.image}

@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
 
 import { GRADIENTS } from '../../constants/theme';
+import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { getServerTime } from '../../lib/clock';
 import ProductPicture from '../shop/ProductPicture';
 import Button from '../ui/Button';
@@ -14,11 +15,12 @@ import Icon from '../ui/Icon';
 import Row from '../ui/Row';
 import Text from '../ui/Text';
 import DiscountPill from './DiscountPill';
-import { openSaleProduct } from './openSaleProduct';
 import SaleProgress from './SaleProgress';
+import { toSalePreview } from './toSalePreview';
 
 export default function TopDealCard({ sale }) {
   const { t } = useTranslation();
+  const openProduct = useOpenProduct();
   return (
     <Card padded={false} gap="none">
       <LinearGradient colors={GRADIENTS.slash} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }}>
@@ -56,7 +58,11 @@ export default function TopDealCard({ sale }) {
           </Column>
         </Row>
         <SaleProgress sale={sale} />
-        <Button variant="slash" label={t('deals.openDeal')} onPress={() => openSaleProduct(sale)} />
+        <Button
+          variant="slash"
+          label={t('deals.openDeal')}
+          onPress={() => openProduct(toSalePreview(sale))}
+        />
       </Column>
     </Card>
   );

@@ -11,6 +11,7 @@ import VoucherBanners from '../deals/VoucherBanners';
 import ProductCard from '../products/ProductCard';
 import ProductStrip from '../products/ProductStrip';
 import Button from '../ui/Button';
+import Column from '../ui/Column';
 import PagedList from '../ui/PagedList';
 import QueryView from '../ui/QueryView';
 import Screen from '../ui/Screen';
@@ -87,7 +88,7 @@ function HomeList({ home, feed, onRefresh }) {
   );
 }
 
-// Home renders on each change of focus, and a query result is a new object on each render.
+// HomeContent renders on each change of focus, and a query result is a new object on each render.
 const MemoizedHomeList = memo(
   HomeList,
   (previous, next) =>
@@ -96,7 +97,7 @@ const MemoizedHomeList = memo(
     shallow(previous.feed, next.feed),
 );
 
-export default function HomeScreen() {
+function HomeContent() {
   // Both queries start here, so that they share one round trip.
   const homeQuery = useHome();
   const feed = useRecommendations();
@@ -108,10 +109,18 @@ export default function HomeScreen() {
   );
 
   return (
-    <Screen scroll={false} padded={!homeQuery.data} width="wide" header={<HomeHero />}>
+    <Column flex gap="md" padding={homeQuery.data ? 'none' : 'lg'}>
       <QueryView query={homeQuery} skeleton={<HomeSkeleton />}>
         {(home) => <MemoizedHomeList home={home} feed={feed} onRefresh={refreshHome} />}
       </QueryView>
+    </Column>
+  );
+}
+
+export default function HomeScreen() {
+  return (
+    <Screen scroll={false} width="wide" header={<HomeHero />}>
+      <HomeContent />
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
+import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { clearViewedProducts, useHistoryStore } from '../../store/historyStore';
 import ProductPicture from '../shop/ProductPicture';
 import ScrollRow from '../ui/ScrollRow';
@@ -12,6 +12,7 @@ import Touchable from '../ui/Touchable';
 
 export default function RecentlyViewed() {
   const { t } = useTranslation();
+  const openProduct = useOpenProduct();
   const products = useHistoryStore((state) => state.viewedProducts);
   if (products.length === 0) return null;
   return (
@@ -26,7 +27,7 @@ export default function RecentlyViewed() {
           <Touchable
             key={id}
             label={title}
-            onPress={() => router.push(`/product/${id}`)}
+            onPress={() => openProduct({ id, title, image, categoryId })}
             style={styles.tile}
           >
             <ProductPicture image={image} categoryId={categoryId} seed={id} />

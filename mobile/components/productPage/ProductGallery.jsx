@@ -10,7 +10,7 @@ import Pill from '../ui/Pill';
 import Sheet from '../ui/Sheet';
 import Touchable from '../ui/Touchable';
 
-const ASPECT_RATIO = 4 / 3;
+export const GALLERY_ASPECT_RATIO = 4 / 3;
 const SCROLL_THROTTLE_MS = 16;
 
 /** Paged photos, with `children` floating over their top edge. A tap shows a photo uncropped. */
@@ -37,7 +37,7 @@ export default function ProductGallery({ images, categoryId, children }) {
         image={image}
         categoryId={categoryId}
         resolution={index === pageIndex ? 'full' : 'thumbnail'}
-        aspectRatio={ASPECT_RATIO}
+        aspectRatio={GALLERY_ASPECT_RATIO}
         radius="none"
         placeholder={{ uri: resolveMediaUrl(image) }}
         placeholderContentFit="cover"

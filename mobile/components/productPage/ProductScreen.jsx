@@ -1,4 +1,3 @@
-import { formatMoney } from '@fyeka/domain/money';
 import { router } from 'expo-router';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,23 +13,11 @@ import Header from '../ui/Header';
 import ListSkeleton from '../ui/ListSkeleton';
 import QueryView from '../ui/QueryView';
 import Screen from '../ui/Screen';
-import Text from '../ui/Text';
 import ProductDetails from './ProductDetails';
 import ProductFooter from './ProductFooter';
 import ProductGallery from './ProductGallery';
-import ProductHeading from './ProductHeading';
+import ProductPreview, { PreviewSummary } from './ProductPreview';
 import ProductToolbar from './ProductToolbar';
-
-/** What the tapped card already knew, shown until the page arrives. */
-function ProductPreview({ preview, query, isFirstFrame }) {
-  return (
-    <>
-      <ProductHeading product={preview} />
-      <Text variant="display">{formatMoney(preview.price)}</Text>
-      {!isFirstFrame && <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />} />}
-    </>
-  );
-}
 
 function MissingProductScreen({ query }) {
   const { t } = useTranslation();
@@ -52,13 +39,10 @@ function MissingProductScreen({ query }) {
   );
 }
 
-export default function ProductScreen({ productId }) {
+function ProductPage({ productId, preview }) {
   const insets = useSafeAreaInsets();
-  const preview = getProductPreview(productId);
-  // The first frame after a card tap draws only the card's photo, title and price.
-  const isFirstFrame = useDeferredValue(false, preview !== null);
-  const query = useProductPage(productId, { subscribed: !isFirstFrame });
-  const page = isFirstFrame ? undefined : query.data;
+  const query = useProductPage(productId);
+  const page = query.data;
   const selection = useProductSelection(page);
   useRecordProductView(page?.product);
 
@@ -72,7 +56,7 @@ export default function ProductScreen({ productId }) {
       header={<View style={{ height: insets.top }} />}
       cover={
         <ProductGallery images={images} categoryId={product.categoryId}>
-          {!isFirstFrame && <ProductToolbar product={product} />}
+          <ProductToolbar product={product} />
         </ProductGallery>
       }
       footer={page && <ProductFooter page={page} selection={selection} />}
@@ -81,8 +65,18 @@ export default function ProductScreen({ productId }) {
       {page ? (
         <ProductDetails page={page} selection={selection} />
       ) : (
-        <ProductPreview preview={preview} query={query} isFirstFrame={isFirstFrame} />
+        <>
+          <PreviewSummary preview={preview} />
+          <QueryView query={query} skeleton={<ListSkeleton rowCount={2} />} />
+        </>
       )}
     </Screen>
   );
+}
+
+export default function ProductScreen({ productId }) {
+  const preview = getProductPreview(productId);
+  const isFirstFrame = useDeferredValue(false, preview !== null);
+  if (preview && isFirstFrame) return <ProductPreview preview={preview} />;
+  return <ProductPage productId={productId} preview={preview} />;
 }

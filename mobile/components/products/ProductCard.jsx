@@ -1,10 +1,9 @@
 import { formatMoney } from '@fyeka/domain/money';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenProduct } from '../../hooks/useOpenProduct';
 import { useServerTime } from '../../hooks/useServerTime';
-import { setProductPreview } from '../../lib/productPreview';
 import DiscountPill from '../deals/DiscountPill';
 import ProductPicture from '../shop/ProductPicture';
 import Card from '../ui/Card';
@@ -83,15 +82,15 @@ function Rating({ card: { ratingAvg, ratingCount } }) {
  */
 function ProductCard({ item, reason, onOpen, footer, style }) {
   const card = useCurrentCard(item);
+  const openProduct = useOpenProduct();
 
-  function openProduct() {
+  function handlePress() {
     onOpen?.();
-    setProductPreview(card);
-    router.push(`/product/${card.id}`);
+    openProduct(card);
   }
 
   return (
-    <Card grow padded={false} gap="none" onPress={openProduct} footer={footer} style={style}>
+    <Card grow padded={false} gap="none" onPress={handlePress} footer={footer} style={style}>
       <ProductPicture
         image={card.image}
         categoryId={card.categoryId}

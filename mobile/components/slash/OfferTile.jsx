@@ -1,7 +1,7 @@
 import { formatMoney } from '@fyeka/domain/money';
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenProduct } from '../../hooks/useOpenProduct';
 import ProductPicture from '../shop/ProductPicture';
 import Card from '../ui/Card';
 import Column from '../ui/Column';
@@ -10,7 +10,8 @@ import Text from '../ui/Text';
 
 export default function OfferTile({ offer, style }) {
   const { t } = useTranslation();
-  const { title, floorPrice, startPrice } = offer;
+  const openProduct = useOpenProduct();
+  const { id, title, image, categoryId, floorPrice, startPrice } = offer;
   const helperText = t('slash.offer.friends', { count: offer.helpersNeeded });
   return (
     <Card
@@ -19,14 +20,9 @@ export default function OfferTile({ offer, style }) {
       gap="none"
       style={style}
       label={`${title}, ${t('slash.offer.title', { price: floorPrice })}, ${helperText}`}
-      onPress={() => router.push(`/product/${offer.id}`)}
+      onPress={() => openProduct({ id, title, image, categoryId })}
     >
-      <ProductPicture
-        image={offer.image}
-        categoryId={offer.categoryId}
-        aspectRatio={1.25}
-        radius="none"
-      >
+      <ProductPicture image={image} categoryId={categoryId} aspectRatio={1.25} radius="none">
         <Pill solid tone="slash" icon="cut" label={helperText} />
       </ProductPicture>
       <Column padding="md" gap="xxs">

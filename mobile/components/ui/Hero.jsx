@@ -8,10 +8,14 @@ import Container from './Container';
 
 const OVERLAP_HEIGHT = 56;
 
+/** Separate from Hero, so that a change of focus does not render the gradient. */
+function FocusedStatusBar() {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
+}
+
 /** `overlap` extends the gradient behind the top of the content that follows. */
 export default function Hero({ tone = 'brand', overlap, gap = 'md', children }) {
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   return (
     <LinearGradient
       colors={GRADIENTS[tone]}
@@ -19,7 +23,7 @@ export default function Hero({ tone = 'brand', overlap, gap = 'md', children }) 
       end={{ x: 1, y: 1 }}
       style={[styles.hero, { paddingTop: insets.top }, overlap && styles.overlap]}
     >
-      {isFocused && <StatusBar style="light" />}
+      <FocusedStatusBar />
       <Container gap={gap} padding="lg">
         {children}
       </Container>

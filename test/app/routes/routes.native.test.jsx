@@ -104,6 +104,15 @@ test("the seller's chart is drawn once it has a width", async () => {
   expect(consoleError.mock.calls).toEqual([]);
 });
 
+test("a product card on Home opens its product's page", async () => {
+  const { title } = documents[`products/${ids.productId}`];
+  await launchApp('buyer', '/');
+  await act(async () => fireEvent.press(screen.getAllByText(title)[0]));
+  await waitForQueries();
+  expect(screen).toHavePathname(`/product/${ids.productId}`);
+  expect(screen.getByText(/Add to cart/)).toBeOnTheScreen();
+});
+
 describe('a cold start', () => {
   const slashLink = `https://fyeka.test/link/slash/${ids.campaignId}`;
 
