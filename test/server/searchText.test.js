@@ -105,6 +105,16 @@ test("a category's name finds its products when no title matches", async () => {
   assert.deepEqual((await runQuery(buildCatalog(products), { text: 'mitindo' })).ids, ['b']);
 });
 
+test("a category's whole name finds its other products, after the title matches", async () => {
+  const products = [
+    buildProduct({ id: 'bottle', title: 'Feeding bottle', categoryId: 'baby' }),
+    buildProduct({ id: 'oil', title: 'Baby oil', categoryId: 'baby' }),
+    buildProduct({ id: 'dress', title: 'Cotton dress', categoryId: 'fashion' }),
+  ];
+  const { ids } = await runQuery(buildCatalog(products), { text: 'Watoto' });
+  assert.deepEqual(ids, ['oil', 'bottle']);
+});
+
 test('any title with a letter or digit is found by its own text', async () => {
   const titles = fc.string({ unit: 'grapheme-ascii', maxLength: 60 }).map((text) => `${text} x1`);
   const property = fc.asyncProperty(titles, async (title) => {

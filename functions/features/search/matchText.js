@@ -77,26 +77,43 @@ function matchJoinedTitles(catalog, text) {
   return text.includes('-') ? matchTitles(catalog, text.replaceAll('-', '')) : [];
 }
 
-function matchStoreOrCategory(catalog, text) {
-  const patterns = splitTerms(text).map(getPrefixPattern);
-  const isNamed = (...names) => includesAll(createTermText(names.join(' ')), patterns);
-  const stores = [...catalog.stores.values()].filter(({ name, brand }) => isNamed(name, brand));
+function matchMembers(catalog, { stores = [], categories }) {
+  if (stores.length === 0 && categories.length === 0) return [];
   const storeIds = new Set(stores.map(({ id }) => id));
-  const categoryMatchers = catalog.categories
-    .filter(({ name, nameSw }) => isNamed(name, nameSw))
-    .map(({ id }) => createCategoryMatcher(id));
-  if (storeIds.size === 0 && categoryMatchers.length === 0) return [];
-
+  const categoryMatchers = categories.map(({ id }) => createCategoryMatcher(id));
   const isInCategory = (categoryId) => categoryMatchers.some((matches) => matches(categoryId));
   return [...catalog.entries.values()]
     .filter((entry) => storeIds.has(entry.storeId) || isInCategory(entry.categoryId))
     .map((entry) => ({ entry, relevance: 0 }));
 }
 
+function matchStoreOrCategory(catalog, text) {
+  const patterns = splitTerms(text).map(getPrefixPattern);
+  const isNamed = (...names) => includesAll(createTermText(names.join(' ')), patterns);
+  return matchMembers(catalog, {
+    stores: [...catalog.stores.values()].filter(({ name, brand }) => isNamed(name, brand)),
+    categories: catalog.categories.filter(({ name, nameSw }) => isNamed(name, nameSw)),
+  });
+}
+
+/** If `text` is a category's whole name, the category's other products follow the title matches. */
+function matchTitlesAndCategory(catalog, text) {
+  const titleMatches = matchTitles(catalog, text);
+  const queryTermText = createTermText(text);
+  const categories = catalog.categories.filter(({ name, nameSw }) =>
+    [name, nameSw].some((categoryName) => createTermText(categoryName) === queryTermText),
+  );
+  if (categories.length === 0) return titleMatches;
+
+  const matchedEntries = new Set(titleMatches.map(({ entry }) => entry));
+  const categoryMatches = matchMembers(catalog, { categories });
+  return titleMatches.concat(categoryMatches.filter(({ entry }) => !matchedEntries.has(entry)));
+}
+
 /** Returns `{ entry, relevance }` for each product found by the first strategy that finds any. */
 export function matchText(catalog, text) {
   if (splitTerms(text).length === 0) return [];
-  for (const findMatches of [matchTitles, matchJoinedTitles, matchStoreOrCategory]) {
+  for (const findMatches of [matchTitlesAndCategory, matchJoinedTitles, matchStoreOrCategory]) {
     const matches = findMatches(catalog, text);
     if (matches.length > 0) return matches;
   }
